@@ -1,0 +1,4 @@
+export type Unsubscribe = () => void;
+
+/** `undetermined` means that the system will still show its prompt. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
