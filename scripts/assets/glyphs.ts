@@ -1,0 +1,79 @@
+import { icons as fluentEmoji } from '@iconify-json/fluent-emoji';
+
+import type { IconKey } from '@/domain/icons';
+
+import { writeAsset } from './files';
+import { rasterizeSvg } from './rasterizeSvg';
+
+const EMOJI_VIEW_BOX_SIZE = 32;
+/** The emoji's inner-shadow filters threshold alpha, so edges are jagged unless downsampled. */
+const SUPERSAMPLING_FACTOR = 3;
+
+const ICON_EMOJI_NAMES: Record<IconKey, string> = {
+  medicine: 'pill',
+  call: 'telephone-receiver',
+  groceries: 'shopping-cart',
+  drive: 'automobile',
+  doctor: 'stethoscope',
+  message: 'mobile-phone-with-arrow',
+  email: 'e-mail',
+  meet: 'handshake',
+  meal: 'cooking',
+  laundry: 't-shirt',
+  clean: 'broom',
+  trash: 'wastebasket',
+  bank: 'credit-card',
+  parcel: 'package',
+  papers: 'memo',
+  gift: 'wrapped-gift',
+  exercise: 'running-shoe',
+  plants: 'potted-plant',
+  family: 'house-with-garden',
+  other: 'light-bulb',
+};
+
+const ILLUSTRATION_EMOJI_NAMES = {
+  hourglass: 'hourglass-not-done',
+  party: 'party-popper',
+  seedling: 'seedling',
+  calendar: 'spiral-calendar',
+  bell: 'bell',
+  notebook: 'open-book',
+  compass: 'compass',
+  wrench: 'hammer-and-wrench',
+  lock: 'locked',
+  check: 'check-mark-button',
+  alarm: 'alarm-clock',
+  moon: 'crescent-moon',
+  trophy: 'trophy',
+  teacup: 'teacup-without-handle',
+};
+
+async function renderEmojiSet(
+  emojiNames: Record<string, string>,
+  outputDirectory: string,
+  sizePx: number,
+): Promise<void> {
+  for (const [assetName, emojiName] of Object.entries(emojiNames)) {
+    const emoji = fluentEmoji.icons[emojiName];
+    if (!emoji) {
+      throw new Error(`emojiName must name a Fluent Emoji icon, received "${emojiName}"`);
+    }
+    const image = await rasterizeSvg(
+      emoji.body,
+      EMOJI_VIEW_BOX_SIZE,
+      sizePx * SUPERSAMPLING_FACTOR,
+    );
+    const webp = await image.resize(sizePx).webp({ quality: 95, smartSubsample: true }).toBuffer();
+    writeAsset(`${outputDirectory}/${assetName}.webp`, webp);
+  }
+}
+
+/** Each size is 3 times the largest size in points at which the set is shown. */
+export async function renderGlyphs(): Promise<void> {
+  await Promise.all([
+    renderEmojiSet(ICON_EMOJI_NAMES, 'glyphs', 576),
+    renderEmojiSet(ICON_EMOJI_NAMES, 'glyphs/small', 216),
+    renderEmojiSet(ILLUSTRATION_EMOJI_NAMES, 'illustrations', 360),
+  ]);
+}

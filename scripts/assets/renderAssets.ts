@@ -1,0 +1,15 @@
+import { renderBrandImages } from './brand';
+import { copyFonts } from './fonts';
+import { renderGlyphs } from './glyphs';
+import { writeLicenses } from './licenses';
+
+async function renderAssets(): Promise<void> {
+  copyFonts();
+  writeLicenses();
+  await Promise.all([renderBrandImages(), renderGlyphs()]);
+}
+
+renderAssets().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
