@@ -2,10 +2,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { DateTimePickerProps } from '../types';
+
 import { logError } from './logError';
 
 /**
- * Shows Android's dialog once per mount and `mode`. The library's own component resets the selection
+ * Shows Android's dialog once per mount and `mode`. The library's component resets the selection
  * or reopens the dialog whenever `value` or the identity of a callback changes.
  */
 export function DateTimeDialog({
@@ -21,7 +22,7 @@ export function DateTimeDialog({
   const reportDismissal = useEffectEvent(onDismiss);
 
   useEffect(() => {
-    // The cleanup's `dismiss` also triggers `onDismiss`, which would close the parent's next picker.
+    // The cleanup's `dismiss` also triggers `onDismiss`, which would close the next picker.
     let isActive = true;
     DateTimePickerAndroid.open({
       ...getInitialOptions(),

@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import * as Calendar from 'expo-calendar/legacy';
 
 import type { CalendarEventFields, CalendarGateway } from '../types';
+
 import { resolveNullOnErrorCode } from './resolveNullOnErrorCode';
 import { toPermissionStatus } from './toPermissionStatus';
 import { listWritableCalendars, resolveCalendarId } from './writableCalendars';

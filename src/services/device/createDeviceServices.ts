@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppServices } from '../types';
+
 import { calendarGateway } from './calendarGateway';
 import { createNotifier } from './createNotifier';
 import { DateTimeDialog } from './DateTimeDialog';
@@ -11,12 +11,13 @@ import { DateTimeSpinner } from './DateTimeSpinner';
 import { logError } from './logError';
 import { readFailureLog } from './readFailureLog';
 import { shareGateway } from './shareGateway';
+import { storage } from './storage';
 import { systemGateway } from './systemGateway';
 
 /** Performs no I/O and needs no activity, because the widget's headless task also calls it. */
 export function createDeviceServices(): AppServices {
   return {
-    storage: AsyncStorage,
+    storage,
     readFailureLog,
     notifier: createNotifier(),
     calendar: calendarGateway,

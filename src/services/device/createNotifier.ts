@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationAccess, Notifier, PermissionStatus } from '../types';
+
 import { configureNotifications, isChannelBlocked } from './notificationConfiguration';
 import { buildNotificationRequest, getItemId } from './notificationRequest';
 import { createResponseSubscriber } from './notificationResponses';

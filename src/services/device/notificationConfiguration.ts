@@ -1,14 +1,22 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  getNotificationChannelAsync,
+  type NotificationBehavior,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationLabels } from '../types';
+
 import { logError } from './logError';
 
 /** A category id cannot contain `:` or `-`. */
 export const SNOOZE_CATEGORY_ID = 'recall';
 export const SNOOZE_ACTION_ID = 'snooze';
 
-const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
+const FOREGROUND_BEHAVIOR: NotificationBehavior = {
   shouldShowBanner: true,
   shouldShowList: true,
   // On Android, `false` also suppresses the vibration and the banner.
@@ -23,15 +31,15 @@ export function getChannelId(vibrate: boolean): string {
 
 async function setChannel(name: string, vibrate: boolean): Promise<void> {
   // Omitting `sound` selects the default sound. The value 'default' is looked up as a file name.
-  await Notifications.setNotificationChannelAsync(getChannelId(vibrate), {
+  await setNotificationChannelAsync(getChannelId(vibrate), {
     name,
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     enableVibrate: vibrate,
   });
 }
 
 export async function configureNotifications(labels: NotificationLabels): Promise<void> {
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
     handleError: (_notificationId, error) => {
       logError('handleNotification', error);
@@ -41,7 +49,7 @@ export async function configureNotifications(labels: NotificationLabels): Promis
     await setChannel(labels.vibratingChannel, true);
     await setChannel(labels.nonVibratingChannel, false);
   }
-  await Notifications.setNotificationCategoryAsync(SNOOZE_CATEGORY_ID, [
+  await setNotificationCategoryAsync(SNOOZE_CATEGORY_ID, [
     {
       identifier: SNOOZE_ACTION_ID,
       buttonTitle: labels.snoozeAction,
@@ -53,6 +61,6 @@ export async function configureNotifications(labels: NotificationLabels): Promis
 
 export async function isChannelBlocked(vibrate: boolean): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(getChannelId(vibrate));
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(getChannelId(vibrate));
+  return channel?.importance === AndroidImportance.NONE;
 }

@@ -2,10 +2,14 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationOptions } from '../types';
+
 import { getChannelId, SNOOZE_CATEGORY_ID } from './notificationConfiguration';
 
-/** A trigger that has passed when native code reads it never fires on Android and rejects on iOS. */
+/** A past trigger never fires on Android and rejects on iOS, and the native call takes time. */
 const MIN_TRIGGER_DELAY_MS = 2000;
+
+/** Applies only to Android 7, which has no channels and does not vibrate without a pattern. */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
 
 function getTriggerTime(dueAt: Date): number {
   const earliestTime = Math.max(dueAt.getTime(), Date.now() + MIN_TRIGGER_DELAY_MS);
@@ -27,6 +31,7 @@ export function buildNotificationRequest(
       data: itemId === null ? {} : { itemId },
       // iOS vibrates only with a sound. On Android the channel decides, and `false` overrides it.
       sound: Platform.OS === 'android' || options.vibrate,
+      ...(options.vibrate && { vibrate: VIBRATION_PATTERN_MS }),
       ...(options.canSnooze && { categoryIdentifier: SNOOZE_CATEGORY_ID }),
     },
     trigger: {

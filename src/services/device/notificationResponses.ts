@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import type { NotificationResponse, Notifier } from '../types';
+
 import { logError } from './logError';
 import { SNOOZE_ACTION_ID } from './notificationConfiguration';
 import { getItemId } from './notificationRequest';

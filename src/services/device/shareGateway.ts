@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { ShareGateway } from '../types';
+
 import { resolveNullOnErrorCode } from './resolveNullOnErrorCode';
 
 /** The Android code, then the iOS code. */
@@ -30,7 +31,7 @@ export const shareGateway: ShareGateway = {
 
   async pickFile() {
     const selection = await resolveNullOnErrorCode(
-      // Only this deprecated overload rejects. The options overload reports any failure as a cancel.
+      // Only this deprecated overload rejects; the newer one reports any failure as `canceled`.
       File.pickFileAsync(undefined, PICKER_MIME_TYPE),
       PICKER_CANCELLED_CODES,
     );

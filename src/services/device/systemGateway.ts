@@ -30,7 +30,7 @@ function isForegroundState(appState: typeof AppState.currentState): boolean {
   return appState !== 'background';
 }
 
-/** Returns a function that calls `listener` only when its argument differs from the previous one. */
+/** Returns a function that calls `listener` only when its argument has changed. */
 function createChangeFilter<Value>(
   initialValue: Value,
   listener: (value: Value) => void,

@@ -2,6 +2,7 @@ import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import type { CalendarInfo } from '../types';
+
 import { resolveNullOnErrorCode } from './resolveNullOnErrorCode';
 
 const LOCAL_CALENDAR_TITLE = 'Itta';
