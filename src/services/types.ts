@@ -74,20 +74,24 @@ export interface DateTimePickerService {
   Picker: ComponentType<DateTimePickerProps>;
 }
 
-/** Everything outside the JavaScript runtime. The entry point passes one set to `registerApp`. */
-export interface AppServices {
+/** What the store needs from outside the JavaScript runtime. */
+export interface CoreServices {
   storage: KeyValueStorage;
   readFailureLog: ReadFailureLog;
   notifier: Notifier;
   calendar: CalendarGateway;
   share: ShareGateway;
   system: SystemGateway;
-  dateTimePicker: DateTimePickerService;
-  /** Supplies the insets and frame that react-native-safe-area-context's hooks return. */
-  SafeAreaProvider: ComponentType<PropsWithChildren>;
   /** Milliseconds since the Unix epoch. */
   getTime: () => number;
   createId: () => string;
   /** Writes to the device's log. Nothing leaves the phone. */
   logError: (operation: string, error: unknown) => void;
+}
+
+/** What an entry point passes to `registerApp`. */
+export interface AppServices extends CoreServices {
+  dateTimePicker: DateTimePickerService;
+  /** Supplies the insets and frame that react-native-safe-area-context's hooks return. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

@@ -1,0 +1,55 @@
+import {
+  compareNewestFirst,
+  getLocalAlarmTime,
+  isOpen,
+  isResolved,
+  type PostponedItem,
+} from '@/domain/item';
+import { HOUR_MS } from '@/domain/time';
+
+import { MAX_ITEM_BYTES } from './itemSchema';
+import { getByteLength, MAX_VALUE_BYTES, splitBySize } from './valueSize';
+
+const MAX_RESOLVED_COUNT = 100;
+
+/** Archiving in batches keeps archive writes rare. */
+const RESOLVED_COUNT_AFTER_ARCHIVING = 50;
+
+/** Android can deliver an inexact alarm up to an hour late. */
+export function hasActiveAlarm(item: PostponedItem, now: number): boolean {
+  const alarmTime = getLocalAlarmTime(item);
+  return alarmTime !== null && alarmTime > now - HOUR_MS;
+}
+
+/** Whether one more item might not fit. Only then can an active alarm be in an archive. */
+export function isValueFull(text: string): boolean {
+  return getByteLength(text) > MAX_VALUE_BYTES - MAX_ITEM_BYTES;
+}
+
+/** Returns `items` without its oldest resolved items, once it has over 100. Pinned ones stay. */
+export function retainByCount(
+  items: PostponedItem[],
+  isPinned: (item: PostponedItem) => boolean,
+): PostponedItem[] {
+  const resolvedItems = items.filter(isResolved);
+  if (resolvedItems.length <= MAX_RESOLVED_COUNT) return items;
+
+  const evictionCount = resolvedItems.length - RESOLVED_COUNT_AFTER_ARCHIVING;
+  const evictedItems = new Set<PostponedItem>(
+    resolvedItems
+      .filter((item) => !isPinned(item))
+      .sort(compareNewestFirst)
+      .slice(-evictionCount),
+  );
+  return items.filter((item) => !evictedItems.has(item));
+}
+
+/** Returns every open item, and as many of the soonest active alarms as fit beside them. */
+export function retainBySize(items: PostponedItem[], now: number): PostponedItem[] {
+  const openItems = items.filter(isOpen);
+  const alarmItems = items
+    .filter((item) => hasActiveAlarm(item, now))
+    .sort((first, second) => (getLocalAlarmTime(first) ?? 0) - (getLocalAlarmTime(second) ?? 0));
+  const [fittingItems = []] = splitBySize([...openItems, ...alarmItems]);
+  return fittingItems.length < openItems.length ? openItems : fittingItems;
+}
