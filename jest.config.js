@@ -1,3 +1,6 @@
+// Jest's workers inherit this, so literal times in tests hold on every machine.
+process.env.TZ = 'UTC';
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
