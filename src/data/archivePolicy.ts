@@ -44,12 +44,16 @@ export function retainByCount(
   return items.filter((item) => !evictedItems.has(item));
 }
 
-/** Returns every open item, and as many of the soonest active alarms as fit beside them. */
-export function retainBySize(items: PostponedItem[], now: number): PostponedItem[] {
-  const openItems = items.filter(isOpen);
+/** Returns every open or pinned item, and as many of the soonest active alarms as also fit. */
+export function retainBySize(
+  items: PostponedItem[],
+  now: number,
+  isPinned: (item: PostponedItem) => boolean = () => false,
+): PostponedItem[] {
+  const requiredItems = items.filter((item) => isOpen(item) || isPinned(item));
   const alarmItems = items
-    .filter((item) => hasActiveAlarm(item, now))
+    .filter((item) => hasActiveAlarm(item, now) && !isPinned(item))
     .sort((first, second) => (getLocalAlarmTime(first) ?? 0) - (getLocalAlarmTime(second) ?? 0));
-  const [fittingItems = []] = splitBySize([...openItems, ...alarmItems]);
-  return fittingItems.length < openItems.length ? openItems : fittingItems;
+  const [fittingItems = []] = splitBySize([...requiredItems, ...alarmItems]);
+  return fittingItems.length < requiredItems.length ? requiredItems : fittingItems;
 }

@@ -5,6 +5,7 @@ import type { ArchiveRepository } from './archiveRepository';
 import type { GuardedStorage } from './guardedStorage';
 import { deduplicateItems } from './itemSchema';
 import { readItemList } from './readItemList';
+import { getByteLength, MAX_VALUE_BYTES } from './valueSize';
 
 const ITEMS_KEY = 'items';
 
@@ -23,10 +24,17 @@ export function createItemRepository(
 ): ItemRepository {
   let savedItems: PostponedItem[] | null = null;
   let storedText: string | null = null;
+  let storedIds = new Set<string>();
   let storedOpenIds = new Set<string>();
+
+  /** An item is not archived while its stored copy is open, or a kill would leave both states. */
+  function hasUnstoredAnswer(item: PostponedItem): boolean {
+    return isResolved(item) && storedOpenIds.has(item.id);
+  }
 
   function recordStoredValue(text: string, items: PostponedItem[]): void {
     storedText = text;
+    storedIds = new Set(items.map((item) => item.id));
     storedOpenIds = new Set(items.filter(isOpen).map((item) => item.id));
   }
 
@@ -50,23 +58,28 @@ export function createItemRepository(
 
     async save(items, now) {
       if (items === savedItems) return [];
-      // An item is not archived while its stored copy is open, or a kill would leave both states.
       let retainedItems = retainByCount(
         items,
-        (item) => hasActiveAlarm(item, now) || storedOpenIds.has(item.id),
+        (item) => hasActiveAlarm(item, now) || hasUnstoredAnswer(item),
       );
       let text = JSON.stringify(retainedItems);
       if (isValueFull(text)) {
-        retainedItems = retainBySize(retainedItems, now);
+        retainedItems = retainBySize(retainedItems, now, hasUnstoredAnswer);
         text = JSON.stringify(retainedItems);
       }
       const retained = new Set(retainedItems);
       const evictedItems = items.filter(isResolved).filter((item) => !retained.has(item));
 
+      const isNewAlarm = (item: PostponedItem): boolean =>
+        !storedIds.has(item.id) && hasActiveAlarm(item, now);
+
       // The archive is written first. After a kill in between, the copy under `items` wins.
-      await archive.putItems(evictedItems);
+      await archive.putItems(evictedItems.filter((item) => !isNewAlarm(item)));
       await writeValue(text, retainedItems);
-      savedItems = items;
+      // `load` looks for archived alarms only if `items` is full, so new ones wait until it is.
+      await archive.putItems(evictedItems.filter(isNewAlarm));
+      // Many answers in one write can exceed the limit. The next call archives them.
+      savedItems = getByteLength(text) > MAX_VALUE_BYTES ? null : items;
       return evictedItems.filter((item) => !hasActiveAlarm(item, now));
     },
 

@@ -60,7 +60,9 @@ export function markDue(item: PostponedItem): PostponedItem {
 }
 
 export function markSnoozed(item: PostponedItem, now: number): PostponedItem {
-  return isDue(item) ? { ...item, snoozedUntil: toTimestamp(now + SNOOZE_MS) } : item;
+  if (!isDue(item)) return item;
+  // The snooze replaces the first notification. With both fields, 500 items exceed one value.
+  return { ...item, notificationId: null, snoozedUntil: toTimestamp(now + SNOOZE_MS) };
 }
 
 export function markRecalled(
