@@ -54,6 +54,11 @@ export function isScored(item: PostponedItem): item is ResolvedItem {
   return isResolved(item) && !item.isDemo;
 }
 
+/** A failed or interrupted write can leave an event whose id was not stored. */
+export function mayHaveEvent(item: PostponedItem): boolean {
+  return item.calendarSync !== 'none' || item.calendarEventId !== null;
+}
+
 export function getWaitMs(item: ResolvedItem): number {
   return Date.parse(item.resolvedAt) - Date.parse(item.createdAt);
 }

@@ -1,4 +1,4 @@
-import type { PostponedItem } from '@/domain/item';
+import { mayHaveEvent, type PostponedItem } from '@/domain/item';
 import { DAY_MS } from '@/domain/time';
 import type { CalendarInfo } from '@/services/types';
 
@@ -8,7 +8,7 @@ import { createSerialQueue } from './serialQueue';
 
 const EVENT_DURATION_MIN = 30;
 
-/** An unrecorded event can be at an earlier edit's time, so the search reaches past the target. */
+/** An unrecorded event can be at an earlier edit's time, so the search surrounds the target. */
 const SEARCH_MARGIN_MS = 365 * DAY_MS;
 
 type CalendarLink = Pick<PostponedItem, 'calendarEventId' | 'calendarSync'>;
@@ -32,7 +32,7 @@ export function selectCalendar(
 
 export function createCalendarSynchronizer(context: ActionContext): CalendarSynchronizer {
   const { getState, setState, persistence, tryOperation } = context;
-  const { calendar, logError } = context.services;
+  const { calendar, getTime, logError } = context.services;
   const enqueue = createSerialQueue();
 
   async function refreshAccess(): Promise<void> {
@@ -44,9 +44,20 @@ export function createCalendarSynchronizer(context: ActionContext): CalendarSync
     if (!isRefreshed) setState({ calendarAccess: null });
   }
 
-  function deleteEvent({ id, calendarEventId }: PostponedItem): Promise<boolean> {
-    if (calendarEventId === null) return Promise.resolve(true);
-    return tryOperation('calendar.deleteEvent', () => calendar.deleteEvent(calendarEventId, id));
+  /** An interrupted attempt may have written the event without its id being stored. */
+  function findUnrecordedEvent({ id, createdAt, targetAt }: PostponedItem): Promise<string | null> {
+    const targetTime = targetAt === null ? getTime() : Date.parse(targetAt);
+    const searchStart = Math.min(Date.parse(createdAt), targetTime - SEARCH_MARGIN_MS);
+    return calendar.findEvent(id, new Date(searchStart), new Date(targetTime + SEARCH_MARGIN_MS));
+  }
+
+  function deleteEvent(item: PostponedItem): Promise<boolean> {
+    return tryOperation('calendar.deleteEvent', async () => {
+      if (item.calendarEventId !== null) await calendar.deleteEvent(item.calendarEventId, item.id);
+      if (item.calendarSync === 'synced' || (await calendar.getPermission()) !== 'granted') return;
+      const foundId = await findUnrecordedEvent(item);
+      if (foundId !== null) await calendar.deleteEvent(foundId, item.id);
+    });
   }
 
   async function upsertEvent(item: PostponedItem, startAt: Date, isNew: boolean): Promise<string> {
@@ -59,28 +70,25 @@ export function createCalendarSynchronizer(context: ActionContext): CalendarSync
     };
     const storedId = item.calendarEventId;
     if (storedId !== null && (await calendar.updateEvent(storedId, event))) return storedId;
-    if (!isNew) {
-      // An earlier attempt may have written the event without its id being stored.
-      const searchEnd = new Date(startAt.getTime() + SEARCH_MARGIN_MS);
-      const searchStart = new Date(Math.min(Date.parse(item.createdAt), startAt.getTime()));
-      const foundId = await calendar.findEvent(item.id, searchStart, searchEnd);
-      if (foundId !== null && (await calendar.updateEvent(foundId, event))) return foundId;
-    }
+    const foundId = isNew ? null : await findUnrecordedEvent(item);
+    if (foundId !== null && (await calendar.updateEvent(foundId, event))) return foundId;
     const target = selectCalendar(await calendar.listCalendars(), getState().settings.calendarId);
     return calendar.createEvent({ ...event, calendarId: target?.id ?? null });
   }
 
   async function writeEvent(item: PostponedItem, isNew: boolean): Promise<CalendarLink> {
     const { calendarEventId } = item;
+    // The calendar waits for storage. A restart would otherwise reopen the item, which then gets a
+    // second event, or revert its edit to `synced`, with no local alarm and no matching event.
+    const isUnstored = isNew
+      ? persistence.itemRepository.isStoredOpen(item.id)
+      : getState().storageStatus !== 'ok';
     if (item.calendarSync === 'none' || item.targetAt === null) {
-      const isDeleted = await deleteEvent(item);
+      const isDeleted = isNew || (!isUnstored && (await deleteEvent(item)));
       if (!isDeleted) context.showToast(context.getLocale().t('sync.removeFailed'));
       return { calendarSync: 'none', calendarEventId: isDeleted ? null : calendarEventId };
     }
-    // An item that a restart would reopen could be saved again and get a second event.
-    if (persistence.itemRepository.isStoredOpen(item.id)) {
-      return { calendarSync: 'failed', calendarEventId };
-    }
+    if (isUnstored) return { calendarSync: 'failed', calendarEventId };
     try {
       if (!(await calendar.requestPermission())) return { calendarSync: 'denied', calendarEventId };
       const eventId = await upsertEvent(item, new Date(item.targetAt), isNew);
@@ -92,9 +100,10 @@ export function createCalendarSynchronizer(context: ActionContext): CalendarSync
   }
 
   async function runSync(itemId: string, isNew: boolean): Promise<void> {
-    await persistence.saveState();
+    // Read before the save, because an edit that is made during the save is not part of it.
     const item = selectItem(getState(), itemId);
-    if (item === undefined) return;
+    await persistence.saveState();
+    if (item === undefined || selectItem(getState(), itemId) === undefined) return;
     const link = await writeEvent(item, isNew);
     // An edit during the write has its own sync queued, which decides `calendarSync`.
     context.updateItem(itemId, (latest) =>
@@ -107,14 +116,17 @@ export function createCalendarSynchronizer(context: ActionContext): CalendarSync
       setState({ syncingItemIds: [...getState().syncingItemIds, itemId] });
       // The first commit schedules the local alarm, which covers the task until its event exists.
       await Promise.all([context.commitChanges(), enqueue(() => runSync(itemId, isFirstAttempt))]);
-      setState({ syncingItemIds: getState().syncingItemIds.filter((id) => id !== itemId) });
+      // The id is listed once for each queued sync.
+      const syncingItemIds = [...getState().syncingItemIds];
+      syncingItemIds.splice(syncingItemIds.indexOf(itemId), 1);
+      setState({ syncingItemIds });
       await Promise.all([context.commitChanges(), refreshAccess()]);
     },
 
     removeEvent: (itemId) =>
       enqueue(async () => {
         const item = selectItem(getState(), itemId);
-        return item === undefined || deleteEvent(item);
+        return item === undefined || !mayHaveEvent(item) || deleteEvent(item);
       }),
 
     refreshAccess,

@@ -4,7 +4,13 @@ import {
   toRecallDetails,
   validateDetails,
 } from '@/domain/detailForm';
-import { getLocalAlarmTime, isOpen, isResolved, type PostponedItem } from '@/domain/item';
+import {
+  getLocalAlarmTime,
+  isOpen,
+  isResolved,
+  mayHaveEvent,
+  type PostponedItem,
+} from '@/domain/item';
 
 import type { ActionContext } from '../actionContext';
 import { EMPTY_ARCHIVE, UNLOADED_ARCHIVE } from '../appState';
@@ -28,16 +34,23 @@ export function createHistoryActions(
   const { getState, setState, services, getLocale, showToast, tryOperation } = context;
   const { archiveRepository, enqueue, storage } = context.persistence;
 
+  function checkWritable(): boolean {
+    if (storage.isReadOnly()) showToast(getLocale().t('backup.error.storageFailed'));
+    return !storage.isReadOnly();
+  }
+
   return {
     async editItem(itemId, values) {
       const now = services.getTime();
-      const isEdited = context.updateItem(itemId, (item) => {
-        const savedSchedule = toDetailValues(item).schedule;
-        const isValid = validateDetails(values, now, savedSchedule).length === 0;
-        if (item.status !== 'recalled' || !isValid) return item;
-        return { ...item, ...toRecallDetails(values, now, savedSchedule) };
-      });
-      if (isEdited) await syncEvent(itemId, { isFirstAttempt: false });
+      const item = selectItem(getState(), itemId);
+      if (item?.status !== 'recalled') return;
+      const savedSchedule = toDetailValues(item).schedule;
+      if (validateDetails(values, now, savedSchedule).length > 0) return;
+
+      const editedItem = { ...item, ...toRecallDetails(values, now, savedSchedule) };
+      context.updateItem(itemId, () => editedItem);
+      if ([item, editedItem].some(mayHaveEvent)) await syncEvent(itemId, { isFirstAttempt: false });
+      else await context.commitChanges();
     },
 
     async retryCalendarSync(itemId) {
@@ -50,6 +63,7 @@ export function createHistoryActions(
     async deleteItem(itemId, { deletesEvent }) {
       const item = selectItem(getState(), itemId);
       if (item === undefined || !isResolved(item)) return item === undefined;
+      if (!checkWritable()) return false;
       if (deletesEvent && !(await removeEvent(itemId))) {
         showToast(getLocale().t('sync.removeFailed'));
         return false;
@@ -72,10 +86,7 @@ export function createHistoryActions(
     },
 
     async clearHistory() {
-      if (storage.isReadOnly()) {
-        showToast(getLocale().t('backup.error.storageFailed'));
-        return;
-      }
+      if (!checkWritable()) return;
       const alarmItems = getState().items.filter((item) => getLocalAlarmTime(item) !== null);
       const isCleared = await enqueue(async () => {
         const isRemoved = await tryOperation('clearHistory', archiveRepository.removeAll);
@@ -83,9 +94,10 @@ export function createHistoryActions(
         else setState({ archive: UNLOADED_ARCHIVE });
         return isRemoved;
       });
-      showToast(getLocale().t(isCleared ? 'settings.cleared' : 'common.failed'));
-      if (!isCleared) return;
       await context.commitChanges();
+      const isStored = isCleared && getState().storageStatus === 'ok';
+      showToast(getLocale().t(isStored ? 'settings.cleared' : 'common.failed'));
+      if (!isCleared) return;
       for (const item of alarmItems) await context.dismissNotifications(item.id);
     },
   };
