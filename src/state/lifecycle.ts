@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { applyElapsedTime } from '@/domain/itemTransitions';
@@ -26,7 +27,7 @@ export function startLifecycle(
     const { isForeground, today, items } = getState();
     if (!isForeground) return;
     const now = services.getTime();
-    let nextTime = Math.min(now + DUE_CHECK_INTERVAL_MS, addDays(today, 1).getTime());
+    let nextTime = Math.min(now + DUE_CHECK_INTERVAL_MS, startOfDay(addDays(today, 1)).getTime());
     for (const item of items) {
       if (item.status === 'pending') nextTime = Math.min(nextTime, Date.parse(item.dueAt));
     }
@@ -53,7 +54,8 @@ export function startLifecycle(
   async function handleBackground(): Promise<void> {
     clearTimeout(timer);
     setState({ isForeground: false, banner: null, toast: null });
-    await context.persistence.saveState();
+    // The last chance before the next foreground to retry a write and to fill free slots.
+    await context.commitChanges();
   }
 
   const subscriptions = [

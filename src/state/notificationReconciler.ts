@@ -72,6 +72,8 @@ export function createNotificationReconciler(
       await notifier.cancel(notificationId);
       requests.delete(notificationId);
     } catch (error) {
+      // The request keeps its slot, so iOS may drop a planned one, which the next run restores.
+      isStale = true;
       logError('notifier.cancel', error);
     }
   }
@@ -109,7 +111,10 @@ export function createNotificationReconciler(
 
     // Cancelling comes first, because iOS keeps the last 64 added and not the soonest.
     for (const [id, request] of [...requests]) {
-      const mayBeDeliveredLate = elapsedIds.has(id) && request.fireTime <= now;
+      const isElapsed = request.fireTime <= now;
+      // A delivered request has to be scheduled again if the clock moves back past its time.
+      if (isElapsed) request.signature = null;
+      const mayBeDeliveredLate = isElapsed && elapsedIds.has(id);
       if (!plannedIds.has(id) && !mayBeDeliveredLate) await cancelRequest(id);
     }
     return scheduleChanged(planned);
@@ -128,7 +133,9 @@ export function createNotificationReconciler(
   }
 
   async function runReconciliation(): Promise<void> {
-    const { items } = getState();
+    const { isLoaded, items } = getState();
+    // Before the load, every stored item's request would look like an orphan.
+    if (!isLoaded) return;
     const isSuccessful = await applyPlan().catch((error: unknown) => {
       logError('reconcileNotifications', error);
       return false;

@@ -22,6 +22,7 @@ export interface NotificationActions {
 export function createNotificationActions(
   context: ActionContext,
   { checkRecallable }: RecallActions,
+  loadState: () => Promise<void>,
 ): NotificationActions {
   const { getState, setState, services, getLocale, showToast } = context;
 
@@ -35,6 +36,7 @@ export function createNotificationActions(
 
   return {
     async handleNotificationResponse({ notificationId, itemId, action }) {
+      if (!getState().isLoaded) await loadState();
       if (itemId === null) return { screen: 'reminderCheck' };
       if (notificationId === getNotificationId('alarm', itemId)) return { screen: 'task', itemId };
 
