@@ -44,11 +44,27 @@ export function createBackupActions(context: ActionContext): BackupActions {
   const { getState, setState, services, persistence } = context;
   const getDefaultSettings = (): Settings => createDefaultSettings(services.system.getLanguage());
 
-  function readAllItems(onProgress: ProgressListener): Promise<PostponedItem[]> {
+  function readAllItems(onProgress?: ProgressListener): Promise<PostponedItem[]> {
     return persistence.enqueue(async () => {
       const archivedItems = await persistence.archiveRepository.readAll(onProgress);
       return deduplicateItems([...archivedItems, ...getState().items]);
     });
+  }
+
+  function exceedsOpenLimit(newItems: PostponedItem[]): boolean {
+    const freeCount = Math.max(0, MAX_OPEN_ITEM_COUNT - selectOpenCount(getState()));
+    return newItems.filter(isOpen).length > freeCount;
+  }
+
+  async function storeBatch(batch: PostponedItem[]): Promise<void> {
+    // Queued, because a month that finished loading after the cache reset would leave a gap in it.
+    await persistence.enqueue(async () => {
+      setState({
+        items: applyElapsedTime(mergeItems(getState().items, batch), services.getTime()),
+        archive: UNLOADED_ARCHIVE,
+      });
+    });
+    await persistence.saveState();
   }
 
   async function previewFile(
@@ -67,8 +83,7 @@ export function createBackupActions(context: ActionContext): BackupActions {
 
     const localItems = await readAllItems((fraction) => onProgress((1 + fraction) / 2));
     const newItems = selectImportedItems(backup.items, localItems);
-    const freeCount = Math.max(0, MAX_OPEN_ITEM_COUNT - selectOpenCount(getState()));
-    if (newItems.filter(isOpen).length > freeCount) return 'tooManyOpen';
+    if (exceedsOpenLimit(newItems)) return 'tooManyOpen';
     return {
       newItems,
       settings: backup.settings,
@@ -101,21 +116,29 @@ export function createBackupActions(context: ActionContext): BackupActions {
       }
     },
 
-    async importBackup({ newItems, settings }, onProgress) {
+    async importBackup({ newItems: previewedItems, settings }, onProgress) {
+      onProgress(0);
+      // Items may have been captured, answered or imported since the preview.
+      const localItems = await readAllItems().catch((error: unknown) => {
+        services.logError('importBackup', error);
+        return null;
+      });
+      if (localItems === null) return 'storageFailed';
+      const newItems = selectImportedItems(previewedItems, localItems);
+      if (exceedsOpenLimit(newItems)) return 'tooManyOpen';
+
       setState({ settings: mergeSettings(getState().settings, settings, getDefaultSettings()) });
       // One month per write keeps the import linear. Importing again completes an interrupted one.
       const batches = [...groupByArchiveMonth(newItems).values()];
       for (const [index, batch] of batches.entries()) {
         if (getState().storageStatus !== 'ok') break;
         onProgress(index / batches.length);
-        setState({
-          items: applyElapsedTime(mergeItems(getState().items, batch), services.getTime()),
-          archive: UNLOADED_ARCHIVE,
-        });
-        await persistence.saveState();
+        await storeBatch(batch);
       }
+      // Read before the commit, which can store the failed batch but not the skipped ones.
+      const isComplete = getState().storageStatus === 'ok';
       await context.commitChanges();
-      return getState().storageStatus === 'ok' ? null : 'storageFailed';
+      return isComplete && getState().storageStatus === 'ok' ? null : 'storageFailed';
     },
   };
 }
