@@ -112,7 +112,7 @@ export const en = {
   'recall.forgot': 'I forgot',
   'reveal.itWas': 'It was',
   'reveal.setAt': 'You set it aside at {time}.',
-  'reveal.setOn': 'You set it aside {day}, at {time}.',
+  'reveal.setOn': 'You set it aside on {day} at {time}.',
   'reveal.reassurance': 'It happens to everyone.',
   'reveal.medicine': 'Check your pill box before taking anything.',
   'reveal.again': 'Set it aside again',

@@ -1,0 +1,16 @@
+// Metro turns an imported asset into its numeric id.
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.otf' {
+  const assetId: number;
+  export default assetId;
+}

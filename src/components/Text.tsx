@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
+
+import { getFontStyle, type TextVariant, type ThemeColorName, useAppTheme } from './theme';
+
+/** A character that is followed, within one word, by a Hangul syllable. */
+const BEFORE_HANGUL = /[가-힣\w](?=[가-힣])/g;
+const WORD_JOINER = '\u2060';
+
+interface TextProps {
+  children: string;
+  variant?: TextVariant;
+  color?: ThemeColorName;
+  role?: 'heading' | 'alert';
+  isCentered?: boolean;
+  hasTabularDigits?: boolean;
+  /** For tab labels and chart axes only. */
+  maxFontScale?: number;
+  style?: StyleProp<TextStyle>;
+}
+
+export function Text({
+  children,
+  variant = 'body',
+  color = 'text',
+  role,
+  isCentered = false,
+  hasTabularDigits = false,
+  maxFontScale = Infinity,
+  style,
+}: TextProps): ReactNode {
+  const { colors, fontScale } = useAppTheme();
+  // Android breaks Korean between syllables, and React Native has no setting against it there.
+  const text =
+    Platform.OS === 'android' ? children.replace(BEFORE_HANGUL, `$&${WORD_JOINER}`) : children;
+
+  return (
+    <NativeText
+      role={role}
+      aria-label={text === children ? undefined : children}
+      // `getFontStyle` applies the system's scale, on a curve that keeps long headings readable.
+      allowFontScaling={false}
+      lineBreakStrategyIOS="hangul-word"
+      style={[
+        styles.text,
+        getFontStyle(variant, Math.min(fontScale, maxFontScale)),
+        { color: colors[color] },
+        isCentered && styles.centered,
+        hasTabularDigits && styles.tabular,
+        style,
+      ]}
+    >
+      {text}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%', letterSpacing: -0.2, includeFontPadding: false },
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
