@@ -1,0 +1,52 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING, useAppTheme } from '@/components/theme';
+import { ICON_KEYS, type IconKey } from '@/domain/icons';
+
+import { getGridLayout } from './gridLayout';
+import { IconTile } from './IconTile';
+import { TileGrid } from './TileGrid';
+
+const VERTICAL_PADDING = SPACING.md;
+
+interface IconGridProps {
+  /** Scrolls with the grid, because in large text it would leave no room for it. */
+  warning: ReactNode;
+  onLongPress: (iconKey: IconKey) => void;
+}
+
+export function IconGrid({ warning, onLongPress }: IconGridProps): ReactNode {
+  const { windowWidth, fontScale } = useAppTheme();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [warningHeight, setWarningHeight] = useState(0);
+  const height = viewportHeight - warningHeight - 2 * VERTICAL_PADDING;
+  const layout = useMemo(
+    () => getGridLayout(windowWidth, height, fontScale),
+    [windowWidth, height, fontScale],
+  );
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
+      <View
+        style={{ paddingHorizontal: layout.padding }}
+        onLayout={({ nativeEvent }) => setWarningHeight(nativeEvent.layout.height)}
+      >
+        {warning}
+      </View>
+      <TileGrid layout={layout}>
+        {ICON_KEYS.map((iconKey) => (
+          <IconTile key={iconKey} iconKey={iconKey} layout={layout} onLongPress={onLongPress} />
+        ))}
+      </TileGrid>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: VERTICAL_PADDING },
+});

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { GlyphTile } from '@/components/GlyphTile';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { createStyleHook, RADIUS, SPACING, useAppTheme } from '@/components/theme';
+import { Touchable } from '@/components/Touchable';
+import type { ResolvedItem } from '@/domain/item';
+import { useActions, useAppState } from '@/hooks/appContext';
+import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
+import { useLocale } from '@/hooks/useLocale';
+
+import { getItemHref } from '../shell/navigation';
+
+import { useItemStatus } from './useItemStatus';
+
+export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedItem }): ReactNode {
+  const styles = useStyles();
+  const { isLargeText } = useAppTheme();
+  const { t, icons, formatDayAndTime } = useLocale();
+  const { retryCalendarSync } = useActions();
+  const today = useAppState((state) => state.today);
+  const { badge, canRetry } = useItemStatus(item);
+  const captureTimeText = useCaptureTimeText('pending', item.createdAt, item.resolvedAt);
+  const { label } = icons[item.iconKey];
+  const title = item.detail ?? label;
+  const timeText =
+    item.targetAt === null ? captureTimeText : formatDayAndTime(item.targetAt, today);
+  const subtitle = item.detail === null ? timeText : `${label} · ${timeText}`;
+  const spokenParts = [title, subtitle, badge.label, ...(item.isDemo ? [t('common.demo')] : [])];
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={spokenParts.join(', ')}
+        onPress={() => router.push(getItemHref('task', item.id))}
+        style={styles.content}
+      >
+        <GlyphTile iconKey={item.iconKey} />
+        <View style={styles.texts}>
+          <Text variant="bodyBold">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+          <View style={styles.badges}>
+            <Badge {...badge} />
+            {item.isDemo && <Badge tone="primary" icon="flash" label={t('common.demo')} />}
+          </View>
+        </View>
+        {!canRetry && !isLargeText && (
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        )}
+      </Touchable>
+      {canRetry && (
+        <Touchable
+          label={t('sync.retryItem', { title })}
+          onPress={() => retryCalendarSync(item.id)}
+          style={styles.retry}
+        >
+          <Text variant="captionBold" color="primary" isCentered>
+            {t('common.retry')}
+          </Text>
+        </Touchable>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyleHook(({ colors, isLargeText }) => {
+  const row = isLargeText ? {} : ({ flexDirection: 'row', alignItems: 'center' } as const);
+  const fill = isLargeText ? {} : { flex: 1 };
+  return {
+    card: { ...row, gap: SPACING.sm, marginBottom: 10, padding: 14 },
+    content: { ...row, ...fill, gap: SPACING.md },
+    texts: { ...fill, gap: 2 },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: 2 },
+    retry: {
+      paddingHorizontal: SPACING.sm,
+      borderRadius: RADIUS.md,
+      backgroundColor: colors.primaryContainer,
+    },
+  };
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { NIGHT_COLORS, RADIUS, SPACING } from '@/components/theme';
+import type { PostponedItem } from '@/domain/item';
+import { useActions } from '@/hooks/appContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
+import { useLocale } from '@/hooks/useLocale';
+
+import { goToCapture } from '../shell/navigation';
+
+import { NightScreen } from './NightScreen';
+import { PulsingGlyph } from './PulsingGlyph';
+
+export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
+  const { t, icons } = useLocale();
+  const { captureItem, showForgottenBanner } = useActions();
+  const captureTimeText = useCaptureTimeText('reveal', item.createdAt);
+  const { label } = icons[item.iconKey];
+  const notes = [
+    ...(item.hint === undefined ? [] : [t('item.hint', { hint: item.hint })]),
+    ...(item.iconKey === 'medicine' ? [t('reveal.medicine')] : []),
+  ];
+  useAnnouncement(`${t('reveal.itWas')} ${label}`);
+
+  function finishReveal(): void {
+    showForgottenBanner(item);
+    goToCapture();
+  }
+
+  function captureAgain(): void {
+    void captureItem(item.iconKey, { hint: item.hint });
+    goToCapture();
+  }
+
+  const footer = (
+    <>
+      <Button label={t('reveal.again')} variant="nightTonal" onPress={captureAgain} />
+      <Button label={t('common.done')} variant="nightFilled" onPress={finishReveal} />
+    </>
+  );
+
+  return (
+    <NightScreen footer={footer} onClose={finishReveal}>
+      <PulsingGlyph iconKey={item.iconKey} heightFraction={notes.length === 0 ? 0.3 : 0.2} />
+      <View accessible style={styles.answer}>
+        <Text variant="subheading" color="onNightSecondary" isCentered>
+          {t('reveal.itWas')}
+        </Text>
+        <Text variant="display" color="onNight" isCentered>
+          {label}
+        </Text>
+        <Text color="onNightSecondary" isCentered>
+          {`${captureTimeText}\n${t('reveal.reassurance')}`}
+        </Text>
+      </View>
+      {notes.length > 0 && (
+        <View style={styles.notes}>
+          {notes.map((note) => (
+            <Text key={note} variant="bodyBold" color="onNight" isCentered>
+              {note}
+            </Text>
+          ))}
+        </View>
+      )}
+    </NightScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { alignSelf: 'stretch', gap: SPACING.xs },
+  notes: {
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: NIGHT_COLORS.halo,
+  },
+});

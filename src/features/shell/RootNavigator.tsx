@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAppTheme } from '@/components/theme';
+import { Toast } from '@/components/Toast';
+
+import { useNotificationNavigation } from './useNotificationNavigation';
+
+export function RootNavigator(): ReactNode {
+  const { colors, isDark } = useAppTheme();
+  const isMotionReduced = useReducedMotion();
+  useNotificationNavigation();
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      />
+      <Toast />
+    </>
+  );
+}
