@@ -1,0 +1,22 @@
+import type { PickedFile } from '@/services/types';
+
+export async function downloadJsonFile(fileName: string, json: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+export function pickBrowserFile(): Promise<PickedFile | null> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+    };
+    input.click();
+  });
+}
