@@ -9,8 +9,8 @@ export interface Command {
   toString: () => string;
 }
 
-/** Chooses among the eligible items or keys, modulo their count. */
-export const indexArbitrary = fc.oneof(fc.nat(1), fc.nat(300));
+/** Chooses among the eligible items or keys, modulo their count. -1 reaches the archive. */
+export const indexArbitrary = fc.oneof(fc.nat(1), fc.constant(-1), fc.nat(300));
 
 /** Counts from the end, so that small indexes make successive commands act on the same element. */
 export function selectElement<Element>(elements: Element[], index: number) {
