@@ -375,10 +375,11 @@ export const en = {
   'notification.nonVibratingChannel': 'Reminders without vibration',
 
   'widget.capture': 'Set aside: {label}',
-  'widget.captured': 'Set aside',
+  'widget.prompt': 'Tap to set aside',
+  'widget.noReminder': 'Saved, but no reminder. Open Itta',
   'widget.capturedAt': 'Set aside at {time}',
   'widget.failed': 'Not saved. Open Itta',
-  'widget.limit': 'Too many pending. Open Itta',
+  'widget.limit': 'Not saved. Too many pending',
 } as const;
 
 export type MessageKey = keyof typeof en;

@@ -372,8 +372,9 @@ export const ko: Record<MessageKey, string> = {
   'notification.nonVibratingChannel': '진동 없는 알림',
 
   'widget.capture': '{label} 담기',
-  'widget.captured': '담아 뒀어요',
+  'widget.prompt': '누르면 담아 둘게요',
+  'widget.noReminder': '담았지만 알림이 안 와요. 앱을 열어 주세요',
   'widget.capturedAt': '{time}에 담았어요',
   'widget.failed': '저장하지 못했어요. 앱을 열어 주세요',
-  'widget.limit': '대기 중인 일이 너무 많아요',
+  'widget.limit': '대기 중인 일이 많아 담지 못했어요',
 };
