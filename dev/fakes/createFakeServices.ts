@@ -2,6 +2,7 @@ import type { CoreServices } from '@/services/types';
 
 import { createFakeCalendar, type FakeCalendar } from './fakeCalendar';
 import { createFakeClock, type FakeClock } from './fakeClock';
+import { createFakeLauncher, type FakeLauncher } from './fakeLauncher';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
 import { createFakeShare, type FakeShare } from './fakeShare';
 import { createFakeReadFailureLog, createFakeStorage, type FakeStorage } from './fakeStorage';
@@ -15,6 +16,7 @@ export interface FakeServices extends CoreServices {
   calendar: FakeCalendar;
   share: FakeShare;
   system: FakeSystem;
+  launcher: FakeLauncher;
   loggedErrors: { operation: string; error: unknown }[];
 }
 
@@ -30,6 +32,7 @@ export function createFakeServices(): FakeServices {
     calendar: createFakeCalendar(),
     share: createFakeShare(),
     system: createFakeSystem(),
+    launcher: createFakeLauncher(),
     getTime: clock.getTime,
     createId: () => crypto.randomUUID(),
     logError: (operation, error) => loggedErrors.push({ operation, error }),

@@ -4,10 +4,12 @@ import type { Language, ThemePreference } from '@/domain/settings';
 
 import type { CalendarGateway } from './calendarGateway';
 import type { Unsubscribe } from './common';
+import type { LauncherGateway } from './launcherGateway';
 import type { Notifier } from './notifier';
 
 export type * from './calendarGateway';
 export type * from './common';
+export type * from './launcherGateway';
 export type * from './notifier';
 
 export interface KeyValueStorage {
@@ -91,6 +93,7 @@ export interface CoreServices {
 
 /** What an entry point passes to `registerApp`. */
 export interface AppServices extends CoreServices {
+  launcher: LauncherGateway;
   dateTimePicker: DateTimePickerService;
   /** Supplies the insets and frame that react-native-safe-area-context's hooks return. */
   SafeAreaProvider: ComponentType<PropsWithChildren>;

@@ -6,12 +6,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppTheme } from '@/components/theme';
 import { Toast } from '@/components/Toast';
 
+import { useAppShortcuts } from '../launcher/useAppShortcuts';
+import { useLinkCapture } from '../launcher/useLinkCapture';
+
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 export function RootNavigator(): ReactNode {
   const { colors, isDark } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   useNotificationNavigation();
+  useLinkCapture();
+  useAppShortcuts();
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppServices } from '../types';
 
 import { calendarGateway } from './calendarGateway';
+import { createLauncherGateway } from './createLauncherGateway';
 import { createNotifier } from './createNotifier';
 import { DateTimeDialog } from './DateTimeDialog';
 import { DateTimeSpinner } from './DateTimeSpinner';
@@ -23,6 +24,7 @@ export function createDeviceServices(): AppServices {
     calendar: calendarGateway,
     share: shareGateway,
     system: systemGateway,
+    launcher: createLauncherGateway(),
     dateTimePicker:
       Platform.OS === 'android'
         ? { presentation: 'dialog', Picker: DateTimeDialog }
