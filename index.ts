@@ -1,4 +1,7 @@
 import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { registerWidget } from '@/widget/registerWidget';
 
-registerApp(createDeviceServices());
+const services = createDeviceServices();
+const store = registerApp(services);
+registerWidget(store, services);

@@ -21,7 +21,8 @@ const layerZones = LAYERS.map((layer, index) => ({
   message: `Imports point one way: ${LAYER_ORDER}.`,
 }));
 
-const WIDGET_MESSAGE = 'The widget renders without the React tree and shares only its colours.';
+const WIDGET_MESSAGE =
+  'The widget renders without the React tree and shares only tokens and glyphs.';
 
 const widgetZones = [
   {
@@ -32,7 +33,13 @@ const widgetZones = [
   {
     target: './src/widget',
     from: './src/components',
-    except: ['./theme/colors.ts'],
+    except: [
+      './glyphSources.ts',
+      './theme/colors.ts',
+      './theme/metrics.ts',
+      './theme/tones.ts',
+      './theme/typography.ts',
+    ],
     message: WIDGET_MESSAGE,
   },
   {
