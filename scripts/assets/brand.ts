@@ -17,7 +17,7 @@ interface BrandImage {
   isOpaque?: boolean;
 }
 
-function drawBackground(cornerRadius = 0): string {
+export function drawBackground(cornerRadius = 0): string {
   return `
     <linearGradient id="gradient" x2="1" y2="1">
       <stop stop-color="${BRAND_COLORS.gradientStart}"/>
@@ -27,7 +27,7 @@ function drawBackground(cornerRadius = 0): string {
 }
 
 /** The ring is drawn with its gap and dot on the x axis, then rotated to the upper right. */
-function drawMark(scale = 1, dotColor: string = BRAND_COLORS.highlight): string {
+export function drawMark(scale = 1, dotColor: string = BRAND_COLORS.highlight): string {
   return `
     <g transform="translate(50 50) scale(${scale}) rotate(-45)">
       <path d="M20 15A25 25 0 1 1 20 -15" fill="none" stroke="${BRAND_COLORS.content}" stroke-width="10" stroke-linecap="round"/>

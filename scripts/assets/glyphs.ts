@@ -7,7 +7,7 @@ import { rasterizeSvg } from './rasterizeSvg';
 
 const EMOJI_VIEW_BOX_SIZE = 32;
 /** The emoji's inner-shadow filters threshold alpha, so edges are jagged unless downsampled. */
-const SUPERSAMPLING_FACTOR = 3;
+export const SUPERSAMPLING_FACTOR = 3;
 
 const ICON_EMOJI_NAMES: Record<IconKey, string> = {
   medicine: 'pill',
@@ -49,18 +49,24 @@ const ILLUSTRATION_EMOJI_NAMES = {
   teacup: 'teacup-without-handle',
 };
 
+function getEmojiBody(emojiName: string): string {
+  const emoji = fluentEmoji.icons[emojiName];
+  if (!emoji) throw new Error(`emojiName must name a Fluent Emoji icon, received "${emojiName}"`);
+  return emoji.body;
+}
+
+export function drawGlyph(iconKey: IconKey, size: number): string {
+  return `<g transform="scale(${size / EMOJI_VIEW_BOX_SIZE})">${getEmojiBody(ICON_EMOJI_NAMES[iconKey])}</g>`;
+}
+
 async function renderEmojiSet(
   emojiNames: Record<string, string>,
   outputDirectory: string,
   sizePx: number,
 ): Promise<void> {
   for (const [assetName, emojiName] of Object.entries(emojiNames)) {
-    const emoji = fluentEmoji.icons[emojiName];
-    if (!emoji) {
-      throw new Error(`emojiName must name a Fluent Emoji icon, received "${emojiName}"`);
-    }
     const image = await rasterizeSvg(
-      emoji.body,
+      getEmojiBody(emojiName),
       EMOJI_VIEW_BOX_SIZE,
       sizePx * SUPERSAMPLING_FACTOR,
     );

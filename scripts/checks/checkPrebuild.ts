@@ -4,6 +4,7 @@ import path from 'node:path';
 import { inspect, isDeepStrictEqual } from 'node:util';
 
 import { ANDROID_CHECKS } from './prebuild/androidChecks';
+import { HOME_SCREEN_CHECKS } from './prebuild/homeScreenChecks';
 import { IOS_CHECKS } from './prebuild/iosChecks';
 import type { PrebuildCheck } from './prebuild/types';
 import { runCommand } from './runCommand';
@@ -45,7 +46,7 @@ async function checkPrebuild(): Promise<void> {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'itta-prebuild-'));
   try {
     generateNativeProjects(temporaryDirectory);
-    for (const check of [...ANDROID_CHECKS, ...IOS_CHECKS]) {
+    for (const check of [...ANDROID_CHECKS, ...HOME_SCREEN_CHECKS, ...IOS_CHECKS]) {
       await runCheck(check, temporaryDirectory);
     }
   } finally {

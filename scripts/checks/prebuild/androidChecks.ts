@@ -1,36 +1,21 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { AndroidConfig, XML } from 'expo/config-plugins';
+import { XML } from 'expo/config-plugins';
 
+import {
+  MAIN_SOURCE_SET,
+  readApplicationElement,
+  readProjectFile,
+  readTranslations,
+} from './androidProject';
 import { readAndroidPermissions } from './readAndroidPermissions';
 import type { PrebuildCheck } from './types';
-
-const MAIN_SOURCE_SET = 'android/app/src/main';
 
 const ALL_STORAGE_EXCLUDED = {
   exclude: ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
     $: { domain, path: '.' },
   })),
 };
-
-async function readApplicationElement(
-  projectDirectory: string,
-): Promise<AndroidConfig.Manifest.ManifestApplication> {
-  const manifestPath = path.join(projectDirectory, MAIN_SOURCE_SET, 'AndroidManifest.xml');
-  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
-  return AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-}
-
-async function readAppName(
-  projectDirectory: string,
-  valuesDirectory: string,
-): Promise<string | undefined> {
-  const { resources } = await AndroidConfig.Resources.readResourcesXMLAsync({
-    path: path.join(projectDirectory, MAIN_SOURCE_SET, 'res', valuesDirectory, 'strings.xml'),
-  });
-  return resources.string?.find(({ $ }) => $.name === 'app_name')?._;
-}
 
 export const ANDROID_CHECKS: PrebuildCheck[] = [
   {
@@ -96,20 +81,12 @@ export const ANDROID_CHECKS: PrebuildCheck[] = [
   {
     name: 'Android raises the AsyncStorage database limit',
     expected: ['AsyncStorage_db_size_in_MB=256'],
-    readActual: (projectDirectory) => {
-      const properties = readFileSync(
-        path.join(projectDirectory, 'android/gradle.properties'),
-        'utf8',
-      );
-      return properties.match(/^AsyncStorage_.*/gm);
-    },
+    readActual: (projectDirectory) =>
+      readProjectFile(projectDirectory, 'android/gradle.properties').match(/^AsyncStorage_.*/gm),
   },
   {
     name: 'Android localizes the app name',
     expected: { default: 'Itta', ko: '이따' },
-    readActual: async (projectDirectory) => ({
-      default: await readAppName(projectDirectory, 'values'),
-      ko: await readAppName(projectDirectory, 'values-b+ko'),
-    }),
+    readActual: (projectDirectory) => readTranslations(projectDirectory, 'app_name'),
   },
 ];
