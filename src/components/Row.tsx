@@ -33,13 +33,6 @@ export function Row(props: RowProps): ReactNode {
   const tone = TONE_COLORS[isDestructive ? 'error' : 'primary'];
   const label = [title, value, note, actionLabel].filter(Boolean).join(', ');
   const hasChevron = onPress !== undefined && control === undefined && actionLabel === undefined;
-  const valueContent =
-    valueView ??
-    (value !== undefined && (
-      <Text color={onPress ? 'textSecondary' : 'text'} style={!isLargeText && styles.value}>
-        {value}
-      </Text>
-    ));
 
   const content = (
     <>
@@ -49,10 +42,15 @@ export function Row(props: RowProps): ReactNode {
         </PictureFrame>
       )}
       <View style={styles.texts}>
-        <Text variant="bodyBold" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </Text>
-        {isLargeText && valueContent}
+        <View style={styles.titleLine}>
+          <Text variant="bodyBold" color={isDestructive ? 'error' : 'text'}>
+            {title}
+          </Text>
+          {valueView ??
+            (value !== undefined && (
+              <Text color={onPress ? 'textSecondary' : 'text'}>{value}</Text>
+            ))}
+        </View>
         {note !== undefined && (
           <Text variant="caption" color="textSecondary">
             {note}
@@ -64,7 +62,7 @@ export function Row(props: RowProps): ReactNode {
           </Text>
         )}
       </View>
-      {!isLargeText && valueContent}
+
       {control}
       {hasChevron && (
         <View style={styles.chevron}>
@@ -94,7 +92,7 @@ export function Row(props: RowProps): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isLargeText }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,7 +102,15 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },
-  texts: { flex: 1, alignItems: 'flex-start' },
-  value: { maxWidth: '52%', textAlign: 'right' },
+  texts: { flex: 1 },
+  titleLine: isLargeText
+    ? { alignItems: 'flex-start' }
+    : {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: SPACING.sm,
+      },
   chevron: { marginLeft: -SPACING.sm },
 }));

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -29,17 +30,21 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { isLargeText } = useAppTheme();
+  const { colors, isLargeText } = useAppTheme();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const paddingBottom = isTab ? 0 : insets.bottom;
+  const hasPinnedFooter = Boolean(footer) && (isFooterPinned || !isLargeText);
+  // Without a pinned footer, content scrolls under the bottom inset and ends above it.
+  const paddingBottom = hasPinnedFooter ? insets.bottom : 0;
+  const contentPadding = {
+    paddingBottom: SPACING.lg + (isTab || hasPinnedFooter ? 0 : insets.bottom),
+  };
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom,
   };
-  const isFooterInContent = isLargeText && !isFooterPinned;
 
   return (
     // The keyboard covers the bottom inset, so that padding is not added on top of it.
@@ -53,14 +58,24 @@ export function Screen({
       <InputGuard isVisible={isFocused} style={[styles.frame, padding]}>
         {header}
         {isScrollable ? (
-          <FormScrollView contentContainerStyle={styles.content}>
+          <FormScrollView contentContainerStyle={[styles.content, contentPadding]}>
             {children}
-            {footer && isFooterInContent && <View style={styles.scrollingFooter}>{footer}</View>}
+            {footer && !hasPinnedFooter && <View style={styles.scrollingFooter}>{footer}</View>}
           </FormScrollView>
         ) : (
           children
         )}
-        {footer && !isFooterInContent && <View style={styles.pinnedFooter}>{footer}</View>}
+        {hasPinnedFooter && (
+          <View style={styles.pinnedFooter}>
+            {!background && (
+              <LinearGradient
+                colors={[`${colors.background}00`, colors.background]}
+                style={styles.footerFade}
+              />
+            )}
+            {footer}
+          </View>
+        )}
       </InputGuard>
     </KeyboardAvoidingView>
   );
@@ -71,6 +86,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   frame: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   scrollingFooter: { gap: SPACING.md, marginTop: 'auto', paddingTop: SPACING.sm },
+  footerFade: {
+    position: 'absolute',
+    top: -SPACING.lg,
+    left: 0,
+    right: 0,
+    height: SPACING.lg,
+    pointerEvents: 'none',
+  },
   pinnedFooter: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -7,11 +7,8 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { joinClockTimes, joinKoreanSyllables } from './lineBreaking';
 import { getFontStyle, type TextVariant, type ThemeColorName, useAppTheme } from './theme';
-
-/** A character that is followed, within one word, by a Hangul syllable. */
-const BEFORE_HANGUL = /[가-힣\w](?=[가-힣])/g;
-const WORD_JOINER = '\u2060';
 
 interface TextProps {
   children: string;
@@ -37,8 +34,7 @@ export function Text({
 }: TextProps): ReactNode {
   const { colors, fontScale } = useAppTheme();
   // Android breaks Korean between syllables, and React Native has no setting against it there.
-  const text =
-    Platform.OS === 'android' ? children.replace(BEFORE_HANGUL, `$&${WORD_JOINER}`) : children;
+  const text = Platform.OS === 'android' ? joinKoreanSyllables(children) : children;
 
   return (
     <NativeText
@@ -56,7 +52,7 @@ export function Text({
         style,
       ]}
     >
-      {text}
+      {joinClockTimes(text)}
     </NativeText>
   );
 }

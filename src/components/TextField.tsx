@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { countCodePoints } from '@/domain/text';
 
-import { FieldMessage } from './FieldMessage';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 import {
   createStyleHook,
@@ -34,7 +34,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const message = error ?? helpText;
+
   return (
     <View>
       <TextInput
@@ -50,7 +50,12 @@ export function TextField({
         style={[styles.input, isFocused && styles.focused, error !== null && styles.invalid]}
       />
       <View style={styles.footer}>
-        {message !== null && <FieldMessage text={message} isError={error !== null} />}
+        {error !== null && <FieldError text={error} />}
+        {error === null && helpText !== null && (
+          <Text variant="caption" color="textSecondary">
+            {helpText}
+          </Text>
+        )}
         {lengthLimit !== undefined && (
           <Text variant="caption" color="textSecondary" hasTabularDigits style={styles.counter}>
             {`${countCodePoints(inputProps.value)}/${lengthLimit}`}
@@ -78,7 +83,7 @@ const useStyles = createStyleHook(({ colors, fontScale, isLargeText }) => ({
   invalid: { borderColor: colors.error },
   footer: {
     flexDirection: isLargeText ? 'column' : 'row',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     paddingTop: 6,
   },

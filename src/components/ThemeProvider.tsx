@@ -11,9 +11,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const preference = useAppState((state) => state.settings.theme);
   const fontScale = useAppState((state) => state.fontScale);
   const systemScheme = useColorScheme();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
-  const theme = useMemo(() => createTheme(isDark, fontScale, width), [isDark, fontScale, width]);
+  const theme = useMemo(
+    () => createTheme(isDark, fontScale, width, height),
+    [isDark, fontScale, width, height],
+  );
   const { background } = theme.colors;
 
   useEffect(() => {

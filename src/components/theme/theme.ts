@@ -6,6 +6,8 @@ import { BRAND_COLORS, DARK_COLORS, LIGHT_COLORS, NIGHT_COLORS, type ThemeColors
 /** Below this width, measured in unscaled text, side-by-side text no longer fits. */
 const MIN_ROW_LAYOUT_WIDTH = 290;
 
+const MIN_TALL_WINDOW_HEIGHT = 780;
+
 const FIXED_COLORS = {
   brandContainer: BRAND_COLORS.container,
   onBrand: BRAND_COLORS.content,
@@ -23,11 +25,18 @@ export interface Theme {
   windowWidth: number;
   /** Whether rows must stack. */
   isLargeText: boolean;
+  /** Whether decorative pictures must shrink. */
+  isShortWindow: boolean;
 }
 
 export type ThemeColorName = keyof Theme['colors'];
 
-export function createTheme(isDark: boolean, fontScale: number, windowWidth: number): Theme {
+export function createTheme(
+  isDark: boolean,
+  fontScale: number,
+  windowWidth: number,
+  windowHeight: number,
+): Theme {
   return {
     colors: { ...(isDark ? DARK_COLORS : LIGHT_COLORS), ...FIXED_COLORS },
     isDark,
@@ -35,6 +44,7 @@ export function createTheme(isDark: boolean, fontScale: number, windowWidth: num
     fontScale,
     windowWidth,
     isLargeText: windowWidth / fontScale < MIN_ROW_LAYOUT_WIDTH,
+    isShortWindow: windowHeight < MIN_TALL_WINDOW_HEIGHT,
   };
 }
 

@@ -5,6 +5,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenIntro } from '@/components/ScreenIntro';
+import { ScrollTarget } from '@/components/ScrollTarget';
 import { TopBar } from '@/components/TopBar';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -59,7 +60,11 @@ export function BackupScreen(): ReactNode {
           />
         </RowGroup>
       )}
-      <BackupStatus step={step} />
+      {step.name !== 'idle' && (
+        <ScrollTarget key={step.name}>
+          <BackupStatus step={step} />
+        </ScrollTarget>
+      )}
     </Screen>
   );
 }

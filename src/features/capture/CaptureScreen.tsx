@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 
 import { GlyphTile } from '@/components/GlyphTile';
 import { Screen } from '@/components/Screen';
@@ -19,24 +19,41 @@ export function CaptureScreen(): ReactNode {
   const [sheetIconKey, setSheetIconKey] = useState<IconKey>('other');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  // A ref, so that the tiles' handlers never change and no tile re-renders.
+  const isLongPressActive = useRef(false);
+
+  const captureIcon = useCallback(
+    (iconKey: IconKey) => {
+      // Releasing a long press can also be reported as a tap.
+      if (!isLongPressActive.current) void captureItem(iconKey);
+    },
+    [captureItem],
+  );
+
   const openDelaySheet = useCallback((iconKey: IconKey) => {
+    isLongPressActive.current = true;
     setSheetIconKey(iconKey);
     setIsSheetVisible(true);
   }, []);
 
+  function closeDelaySheet(): void {
+    isLongPressActive.current = false;
+    setIsSheetVisible(false);
+  }
+
   return (
     <Screen isTab isScrollable={false} header={<CaptureHeader />}>
-      <IconGrid warning={<CaptureWarning />} onLongPress={openDelaySheet} />
+      <IconGrid warning={<CaptureWarning />} onPress={captureIcon} onLongPress={openDelaySheet} />
       <Sheet
         isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeDelaySheet}
         picture={<GlyphTile iconKey={sheetIconKey} size={64} />}
         title={t('delay.title')}
         body={t('delay.subtitle')}
       >
         <DelayForm
           onSubmit={(options) => {
-            setIsSheetVisible(false);
+            closeDelaySheet();
             void captureItem(sheetIconKey, options);
           }}
         />

@@ -13,10 +13,11 @@ const VERTICAL_PADDING = SPACING.md;
 interface IconGridProps {
   /** Scrolls with the grid, because in large text it would leave no room for it. */
   warning: ReactNode;
+  onPress: (iconKey: IconKey) => void;
   onLongPress: (iconKey: IconKey) => void;
 }
 
-export function IconGrid({ warning, onLongPress }: IconGridProps): ReactNode {
+export function IconGrid({ warning, ...tileHandlers }: IconGridProps): ReactNode {
   const { windowWidth, fontScale } = useAppTheme();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [warningHeight, setWarningHeight] = useState(0);
@@ -40,7 +41,7 @@ export function IconGrid({ warning, onLongPress }: IconGridProps): ReactNode {
       </View>
       <TileGrid layout={layout}>
         {ICON_KEYS.map((iconKey) => (
-          <IconTile key={iconKey} iconKey={iconKey} layout={layout} onLongPress={onLongPress} />
+          <IconTile key={iconKey} iconKey={iconKey} layout={layout} {...tileHandlers} />
         ))}
       </TileGrid>
     </ScrollView>

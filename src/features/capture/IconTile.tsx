@@ -4,7 +4,6 @@ import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handl
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import type { IconKey } from '@/domain/icons';
-import { useActions } from '@/hooks/appContext';
 import { useLocale } from '@/hooks/useLocale';
 
 import { CapturedMark } from './CapturedMark';
@@ -20,16 +19,17 @@ const SPRING = { damping: 18, stiffness: 420, mass: 0.7 };
 interface IconTileProps {
   iconKey: IconKey;
   layout: GridLayout;
+  onPress: (iconKey: IconKey) => void;
   onLongPress: (iconKey: IconKey) => void;
 }
 
 export const IconTile = memo(function IconTile({
   iconKey,
   layout,
+  onPress,
   onLongPress,
 }: IconTileProps): ReactNode {
   const { t, icons } = useLocale();
-  const { captureItem } = useActions();
   const scale = useSharedValue(1);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const longPress = useLongPressGesture({
@@ -49,10 +49,7 @@ export const IconTile = memo(function IconTile({
           onAccessibilityAction={() => onLongPress(iconKey)}
           onPressIn={() => scale.set(withSpring(0.92, SPRING))}
           onPressOut={() => scale.set(withSpring(1, SPRING))}
-          // With a handler of its own, Pressable does not report a long press's release as a tap.
-          delayLongPress={LONG_PRESS_MS}
-          onLongPress={() => onLongPress(iconKey)}
-          onPress={() => void captureItem(iconKey)}
+          onPress={() => onPress(iconKey)}
         >
           <TileFace iconKey={iconKey} layout={layout}>
             <CapturedMark iconKey={iconKey} />

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyleHook, RADIUS } from '@/components/theme';
 
@@ -7,7 +7,7 @@ import { createStyleHook, RADIUS } from '@/components/theme';
 export function TileMark({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.outline]}>
+    <View style={styles.outline}>
       <View style={styles.badge}>{children}</View>
     </View>
   );
@@ -15,9 +15,11 @@ export function TileMark({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = createStyleHook(({ colors, fontScale }) => ({
   outline: {
+    position: 'absolute',
+    inset: -2,
     alignItems: 'flex-end',
     padding: 3,
-    borderRadius: RADIUS.md,
+    borderRadius: RADIUS.md + 2,
     borderWidth: 3,
     borderColor: colors.primary,
   },

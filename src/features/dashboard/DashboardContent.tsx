@@ -25,7 +25,7 @@ export function DashboardContent(): ReactNode {
   const statistics = useStatistics(history);
   const hasOlderHistory = useAppState((state) => state.archive.loadedFromMonth > 0);
 
-  if (history === null || statistics === null) return <Skeleton blockHeights={[168, 220, 200]} />;
+  if (history === null || statistics === null) return <Skeleton cardHeights={[168, 220, 200]} />;
   if (!hasOlderHistory && !history.some(isScored)) {
     return (
       <EmptyState

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Line, Polyline } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { useAppTheme } from '@/components/theme';
 
-import { getLineSegments } from './lineSegments';
+import { getLineSegments, type LinePoint } from './lineSegments';
 
 export const AXIS_RATES = [100, 50, 0];
 export const PLOT_HEIGHT = 104;
@@ -23,6 +23,8 @@ export function MonthLine({ rates, width }: MonthLineProps): ReactNode {
     PLOT_INSET + ((width - 2 * PLOT_INSET) * dayIndex) / todayIndex;
   const getY = (rate: number): number =>
     PLOT_INSET + (PLOT_HEIGHT - 2 * PLOT_INSET) * (1 - rate / 100);
+  const formatPoints = (points: LinePoint[]): string =>
+    points.map(({ dayIndex, rate }) => `${getX(dayIndex)},${getY(rate)}`).join(' ');
   const segments = getLineSegments(rates);
   const dots = segments.flatMap((segment) =>
     segment.filter(({ dayIndex }) => segment.length === 1 || dayIndex === todayIndex),
@@ -41,15 +43,24 @@ export function MonthLine({ rates, width }: MonthLineProps): ReactNode {
         />
       ))}
       {segments.map((segment, index) => (
-        <Polyline
-          key={index}
-          points={segment.map(({ dayIndex, rate }) => `${getX(dayIndex)},${getY(rate)}`).join(' ')}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <G key={index}>
+          <Polygon
+            points={formatPoints([
+              ...segment,
+              ...segment.map((point) => ({ ...point, rate: 0 })).reverse(),
+            ])}
+            fill={colors.primary}
+            fillOpacity={0.09}
+          />
+          <Polyline
+            points={formatPoints(segment)}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </G>
       ))}
       {dots.map(({ dayIndex, rate }) => (
         <Circle

@@ -42,7 +42,7 @@ export function ShareScreen(): ReactNode {
     >
       <ScreenIntro illustration="calendar" color="blue" body={t('share.intro')} />
       {summary === null ? (
-        <Skeleton blockHeights={[200]} />
+        <Skeleton cardHeights={[200]} />
       ) : (
         <Card accessible>
           {summary.split('\n').map((line, index) => (

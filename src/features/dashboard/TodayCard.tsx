@@ -74,7 +74,7 @@ const useStyles = createStyleHook(({ fontScale }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,
-    padding: SPACING.lg,
+    padding: 20,
   },
   counts: {
     flexGrow: 1,

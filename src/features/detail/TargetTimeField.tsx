@@ -7,7 +7,7 @@ import { Keyboard, View } from 'react-native';
 import { Choice } from '@/components/Choice';
 import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { DateTimePrompt } from '@/components/DateTimePrompt';
-import { FieldMessage } from '@/components/FieldMessage';
+import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
@@ -82,7 +82,7 @@ export function TargetTimeField({
           </View>
           <Icon name="chevron-down" size={20} />
         </Touchable>
-        {hasPassed && <FieldMessage text={t('form.targetPassed')} isError />}
+        {hasPassed && <FieldError text={t('form.targetPassed')} />}
       </View>
       <DateTimePrompt
         isVisible={isPickerVisible}

@@ -18,6 +18,9 @@ import { getItemHref } from '../shell/navigation';
 
 import { useItemStatus } from './useItemStatus';
 
+/** A longer detail takes the card's whole width. */
+const MAX_INLINE_TITLE_LENGTH = 48;
+
 export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedItem }): ReactNode {
   const styles = useStyles();
   const { isLargeText } = useAppTheme();
@@ -32,16 +35,17 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
     item.targetAt === null ? captureTimeText : formatDayAndTime(item.targetAt, today);
   const subtitle = item.detail === null ? timeText : `${label} · ${timeText}`;
   const spokenParts = [title, subtitle, badge.label, ...(item.isDemo ? [t('common.demo')] : [])];
+  const isInline = !isLargeText && title.length <= MAX_INLINE_TITLE_LENGTH;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isInline && styles.inline]}>
       <Touchable
         label={spokenParts.join(', ')}
         onPress={() => router.push(getItemHref('task', item.id))}
-        style={styles.content}
+        style={[styles.content, isInline && [styles.inline, styles.fill]]}
       >
         <GlyphTile iconKey={item.iconKey} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, isInline && styles.fill]}>
           <Text variant="bodyBold">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {subtitle}
@@ -51,9 +55,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
             {item.isDemo && <Badge tone="primary" icon="flash" label={t('common.demo')} />}
           </View>
         </View>
-        {!canRetry && !isLargeText && (
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        )}
+        {!canRetry && isInline && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </Touchable>
       {canRetry && (
         <Touchable
@@ -70,18 +72,16 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
   );
 });
 
-const useStyles = createStyleHook(({ colors, isLargeText }) => {
-  const row = isLargeText ? {} : ({ flexDirection: 'row', alignItems: 'center' } as const);
-  const fill = isLargeText ? {} : { flex: 1 };
-  return {
-    card: { ...row, gap: SPACING.sm, marginBottom: 10, padding: 14 },
-    content: { ...row, ...fill, gap: SPACING.md },
-    texts: { ...fill, gap: 2 },
-    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: 2 },
-    retry: {
-      paddingHorizontal: SPACING.sm,
-      borderRadius: RADIUS.md,
-      backgroundColor: colors.primaryContainer,
-    },
-  };
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  card: { gap: SPACING.sm, marginBottom: 10, padding: 14 },
+  content: { gap: SPACING.md },
+  texts: { gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingTop: 2 },
+  retry: {
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

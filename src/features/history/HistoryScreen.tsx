@@ -65,9 +65,7 @@ export function HistoryScreen(): ReactNode {
         onEndReached={loadNextPage}
         ListHeaderComponent={header}
         ListEmptyComponent={isLoading ? undefined : emptyState}
-        ListFooterComponent={
-          isLoading ? <Skeleton blockHeights={[104, 104, 104, 104]} /> : undefined
-        }
+        ListFooterComponent={isLoading ? <Skeleton cardHeights={[88, 88, 88, 88]} /> : undefined}
       />
     </Screen>
   );

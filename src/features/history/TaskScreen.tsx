@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { GlyphTile } from '@/components/GlyphTile';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -21,7 +22,8 @@ import { DeleteSheet } from './DeleteSheet';
 import { TaskFacts } from './TaskFacts';
 import { UnavailableTask } from './UnavailableTask';
 
-const MAX_LARGE_TITLE_LENGTH = 40;
+/** A longer detail gets a card of its own. */
+const MAX_TITLE_LENGTH = 40;
 
 export function TaskScreen(): ReactNode {
   const { t, icons, formatDuration } = useLocale();
@@ -35,7 +37,9 @@ export function TaskScreen(): ReactNode {
   if (item === null) return <UnavailableTask isLoading={isLoading} />;
 
   const isRecalled = item.status === 'recalled';
-  const title = item.detail ?? icons[item.iconKey].label;
+  const { label } = icons[item.iconKey];
+  const detail = item.detail ?? label;
+  const isLongDetail = detail.length > MAX_TITLE_LENGTH;
   const footer = (
     <>
       {isRecalled && (
@@ -57,12 +61,8 @@ export function TaskScreen(): ReactNode {
       <StorageNotice />
       <View style={styles.heading}>
         <GlyphTile iconKey={item.iconKey} size={96} />
-        <Text
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyBold' : 'title'}
-          role="heading"
-          isCentered
-        >
-          {title}
+        <Text variant="title" role="heading" isCentered>
+          {isLongDetail ? label : detail}
         </Text>
         <View style={styles.badges}>
           {isRecalled ? (
@@ -77,6 +77,11 @@ export function TaskScreen(): ReactNode {
           {item.isDemo && <Badge tone="primary" icon="flash" label={t('common.demo')} />}
         </View>
       </View>
+      {isLongDetail && (
+        <Card>
+          <Text>{detail}</Text>
+        </Card>
+      )}
       <CalendarHelp item={item} />
       <TaskFacts item={item} />
       <DeleteSheet

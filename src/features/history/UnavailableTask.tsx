@@ -13,7 +13,7 @@ export function UnavailableTask({ isLoading }: { isLoading: boolean }): ReactNod
   return (
     <Screen header={<TopBar title={t('task.title')} />}>
       {isLoading ? (
-        <Skeleton blockHeights={[200, 260]} />
+        <Skeleton cardHeights={[200, 260]} />
       ) : (
         <EmptyState
           illustration="compass"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Glyph } from '@/components/Glyph';
@@ -10,7 +10,7 @@ import { PictureFrame } from '@/components/PictureFrame';
 import { PictureHeading } from '@/components/PictureHeading';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/components/theme';
+import { createStyleHook, SPACING, useAppTheme } from '@/components/theme';
 import { useActions } from '@/hooks/appContext';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -21,8 +21,11 @@ const STEPS = [
 ] as const;
 
 export function IntroScreen(): ReactNode {
+  const styles = useStyles();
+  const { isShortWindow } = useAppTheme();
   const { t } = useLocale();
   const { completeIntro } = useActions();
+  const headlineVariant = isShortWindow ? 'title' : 'display';
   const footer = (
     <>
       <Button label={t('intro.start')} onPress={() => completeIntro({ demoMode: false })} />
@@ -35,15 +38,15 @@ export function IntroScreen(): ReactNode {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} isFooterPinned>
       <View style={styles.content}>
         <View style={styles.brand}>
-          <Logo size={56} />
+          <Logo size={isShortWindow ? 40 : 56} />
           <Text variant="title">{t('app.name')}</Text>
         </View>
         <View accessible role="heading">
-          <Text variant="display">{t('intro.headline')}</Text>
-          <Text variant="display" color="primary">
+          <Text variant={headlineVariant}>{t('intro.headline')}</Text>
+          <Text variant={headlineVariant} color="primary">
             {t('intro.headlineAccent')}
           </Text>
         </View>
@@ -51,13 +54,13 @@ export function IntroScreen(): ReactNode {
           <PictureHeading
             key={key}
             picture={
-              <PictureFrame size={64} color={color}>
+              <PictureFrame size={isShortWindow ? 56 : 64} color={color}>
                 {picture}
               </PictureFrame>
             }
             title={t(`intro.${key}`)}
             body={t(`intro.${key}Body`)}
-            bodyVariant="body"
+            bodyVariant={isShortWindow ? 'caption' : 'body'}
           />
         ))}
         <View style={styles.claims}>
@@ -76,9 +79,13 @@ export function IntroScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: 20, paddingHorizontal: SPACING.sm, paddingTop: SPACING.lg },
+const useStyles = createStyleHook(({ isShortWindow }) => ({
+  content: {
+    gap: isShortWindow ? SPACING.md : 20,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: isShortWindow ? SPACING.xs : SPACING.lg,
+  },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   claims: { gap: SPACING.md },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-});
+}));

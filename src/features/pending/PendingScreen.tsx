@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -20,6 +21,7 @@ import { PendingRow } from './PendingRow';
 
 export function PendingScreen(): ReactNode {
   const { t } = useLocale();
+  const insets = useSafeAreaInsets();
   const { cancelItem } = useActions();
   const items = useAppState((state) => state.items);
   const [sheetItem, setSheetItem] = useState<PostponedItem | null>(null);
@@ -53,7 +55,7 @@ export function PendingScreen(): ReactNode {
         sections={sections}
         stickySectionHeadersEnabled={false}
         windowSize={5}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         renderSectionHeader={({ section }) => <SectionLabel label={section.title} />}
         renderItem={({ item }) => <PendingRow item={item} onCancelRequest={openCancelSheet} />}
         ListEmptyComponent={
@@ -87,6 +89,6 @@ export function PendingScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   help: { paddingTop: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { NIGHT_COLORS, RADIUS, SPACING } from '@/components/theme';
+import { NIGHT_COLORS, RADIUS, SPACING, useAppTheme } from '@/components/theme';
 import type { PostponedItem } from '@/domain/item';
 import { useActions } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -17,12 +17,13 @@ import { PulsingGlyph } from './PulsingGlyph';
 
 export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
   const { t, icons } = useLocale();
+  const { isShortWindow } = useAppTheme();
   const { captureItem, showForgottenBanner } = useActions();
   const captureTimeText = useCaptureTimeText('reveal', item.createdAt);
   const { label } = icons[item.iconKey];
   const notes = [
-    ...(item.hint === undefined ? [] : [t('item.hint', { hint: item.hint })]),
     ...(item.iconKey === 'medicine' ? [t('reveal.medicine')] : []),
+    ...(item.hint === undefined ? [] : [t('item.hint', { hint: item.hint })]),
   ];
   useAnnouncement(`${t('reveal.itWas')} ${label}`);
 
@@ -45,16 +46,16 @@ export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
 
   return (
     <NightScreen footer={footer} onClose={finishReveal}>
-      <PulsingGlyph iconKey={item.iconKey} heightFraction={notes.length === 0 ? 0.3 : 0.2} />
+      <PulsingGlyph
+        iconKey={item.iconKey}
+        heightFraction={notes.length > 0 && isShortWindow ? 0.14 : 0.26}
+      />
       <View accessible style={styles.answer}>
         <Text variant="subheading" color="onNightSecondary" isCentered>
           {t('reveal.itWas')}
         </Text>
         <Text variant="display" color="onNight" isCentered>
           {label}
-        </Text>
-        <Text color="onNightSecondary" isCentered>
-          {`${captureTimeText}\n${t('reveal.reassurance')}`}
         </Text>
       </View>
       {notes.length > 0 && (
@@ -66,6 +67,10 @@ export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
           ))}
         </View>
       )}
+      <Text
+        color="onNightSecondary"
+        isCentered
+      >{`${captureTimeText}\n${t('reveal.reassurance')}`}</Text>
     </NightScreen>
   );
 }

@@ -34,5 +34,5 @@ export function NightScreen({ title, footer, onClose, children }: NightScreenPro
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
 });

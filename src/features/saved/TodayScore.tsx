@@ -14,7 +14,7 @@ export function TodayScore(): ReactNode {
   const { t } = useLocale();
   const { colors } = useAppTheme();
   const statistics = useStatistics(useRecentHistory());
-  if (statistics === null) return <Skeleton blockHeights={[88]} />;
+  if (statistics === null) return <Skeleton cardHeights={[88]} />;
 
   const { rate, recalled, forgotten } = statistics.today;
   return (

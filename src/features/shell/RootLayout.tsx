@@ -19,7 +19,7 @@ const FONTS = {
 };
 
 export function RootLayout(): ReactNode {
-  const { loadState, startLifecycle } = useActions();
+  const { loadState } = useActions();
   const { logError } = useServices();
   const isLoaded = useAppState((state) => state.isLoaded);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
@@ -27,9 +27,8 @@ export function RootLayout(): ReactNode {
   const isReady = isLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (isLoaded) return startLifecycle();
     void loadState();
-  }, [isLoaded, loadState, startLifecycle]);
+  }, [loadState]);
 
   useEffect(() => {
     if (fontError !== null) logError('useFonts', fontError);
