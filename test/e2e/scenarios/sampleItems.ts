@@ -18,7 +18,7 @@ export const SAMPLE_TEXTS = {
     detail: '치과에 전화하기',
     hint: '다음 주 화요일 일정',
     longDetail:
-      '치과에 전화해서 검진을 화요일 오전으로 옮기고 지난번 결과지를 가져가야 하는지 물어보기. '
+      '치과에 전화해서 검진을 화요일 오전으로 옮기고, 지난번 결과지를 가져가야 하는지 물어보기. '
         .repeat(5)
         .slice(0, 200),
   },
@@ -55,7 +55,7 @@ export function buildScoredHistory({ language }: Locale) {
     itemsPerDay: 10,
     now: NOW,
     language,
-    seed: 7,
+    seed: 3,
   });
   const daysOff = ['2027-01-03', '2026-12-17', '2026-12-18', '2026-12-20'];
   return history.filter((item) => !daysOff.includes(item.resolvedAt!.slice(0, 10)));
