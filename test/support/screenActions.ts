@@ -30,11 +30,11 @@ export async function pressQuickly(name: string | RegExp, role = 'button') {
 
 /** Delivers two presses before React renders the first, as a busy JavaScript thread does. */
 export async function pressTwice(name: string | RegExp, role = 'button') {
-  const control = getControl(name, role);
+  const { onClick } = getControl(name, role).props;
+  // `fireEvent` would render in between, and a control that unmounts would miss the second press.
   await act(async () => {
-    await fireEvent.press(control);
-    await jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS);
-    await fireEvent.press(control);
+    onClick({ nativeEvent: {} });
+    onClick({ nativeEvent: {} });
   });
   await waitUntilInteractive();
 }
