@@ -44,15 +44,26 @@ const ILLUSTRATION_EMOJI_NAMES = {
   lock: 'locked',
   check: 'check-mark-button',
   alarm: 'alarm-clock',
-  moon: 'crescent-moon',
   trophy: 'trophy',
   teacup: 'teacup-without-handle',
 };
 
+/** Their dark purple bodies vanish on the dark tiles and on the Recall screen. */
+const DARK_EMOJI_NAMES = ['stethoscope', 'cooking'];
+const MAX_DARK_CHANNEL_SUM = 400;
+const LIGHTENING_STEP = 60;
+
+function lightenDarkColor(hexColor: string): string {
+  const channels = [...Buffer.from(hexColor.slice(1), 'hex')];
+  if (channels.reduce((sum, channel) => sum + channel) > MAX_DARK_CHANNEL_SUM) return hexColor;
+  return `rgb(${channels.map((channel) => channel + LIGHTENING_STEP).join()})`;
+}
+
 function getEmojiBody(emojiName: string): string {
   const emoji = fluentEmoji.icons[emojiName];
   if (!emoji) throw new Error(`emojiName must name a Fluent Emoji icon, received "${emojiName}"`);
-  return emoji.body;
+  if (!DARK_EMOJI_NAMES.includes(emojiName)) return emoji.body;
+  return emoji.body.replace(/#[0-9A-F]{6}(?=")/g, lightenDarkColor);
 }
 
 export function drawGlyph(iconKey: IconKey, size: number): string {
