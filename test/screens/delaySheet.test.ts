@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { type AppSetup, pressControl, renderApp, waitUntilInteractive } from '../support/renderApp';
-import { longPressControl, typeText } from '../support/screenActions';
-import { sendLongPressGesture } from '../support/screenGestures';
+import { typeText } from '../support/screenActions';
+import { longPressControl } from '../support/screenGestures';
 import {
   expectControl,
   expectText,
@@ -24,7 +24,7 @@ describe('opening and closing', () => {
   test('a long press offers five presets and Custom, and captures nothing', async () => {
     const app = await renderApp();
 
-    await sendLongPressGesture('Bank');
+    await longPressControl('Bank');
 
     expect(listControlNames().slice(0, 6)).toEqual([
       '15 min',

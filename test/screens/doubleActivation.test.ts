@@ -3,7 +3,6 @@ import { buildItem } from '../support/buildItem';
 import { createFreshDevice, launchApp, pressControl, renderApp } from '../support/renderApp';
 import {
   DETAIL_FIELD,
-  longPressControl,
   navigateBack,
   openTab,
   pressQuickly,
@@ -14,6 +13,7 @@ import {
   typeText,
 } from '../support/screenActions';
 import { buildSyncedTaskSetup } from '../support/screenFixtures';
+import { longPressControl } from '../support/screenGestures';
 import { expectControl, expectLabel, expectPathname, getControl } from '../support/screenQueries';
 import { buildBackupText } from '../support/storeItems';
 import { listEvents, readStoredItems } from '../support/storeQueries';

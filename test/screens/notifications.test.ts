@@ -1,14 +1,20 @@
 import { buildItem } from '../support/buildItem';
 import { type AppSetup, pressControl, renderApp } from '../support/renderApp';
 import {
-  longPressControl,
   openTab,
   renderDetailForm,
   reopenApp,
   saveDetail,
   tapNotification,
 } from '../support/screenActions';
-import { expectControl, expectLabel, expectPathname, expectText } from '../support/screenQueries';
+import { longPressControl } from '../support/screenGestures';
+import {
+  expectControl,
+  expectLabel,
+  expectPathname,
+  expectText,
+  queryOpenSheet,
+} from '../support/screenQueries';
 import { listArmed, listDelivered, readStoredItems } from '../support/storeQueries';
 
 /** Returns the app at 10:00, with the notification of the item "call" in the tray. */
@@ -42,6 +48,7 @@ describe('tapping a recall notification', () => {
   test('closes a sheet that would cover Recall', async () => {
     const { app } = await renderWithNotification();
     await longPressControl('Bank');
+    expect(queryOpenSheet()).toBeOnTheScreen();
 
     await tapNotification(app);
 

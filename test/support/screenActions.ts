@@ -39,11 +39,6 @@ export async function pressTwice(name: string | RegExp, role = 'button') {
   await waitUntilInteractive();
 }
 
-export async function longPressControl(name: string) {
-  await fireEvent(getControl(name), 'longPress');
-  await waitUntilInteractive();
-}
-
 export async function typeText(fieldLabel: string, text: string) {
   const field = screen.getAllByLabelText(fieldLabel).find(({ type }) => type === 'TextInput');
   await fireEvent.changeText(field!, text);

@@ -29,7 +29,7 @@ async function sendGesture(detector: HostElement, handlerData: object) {
   await waitUntilInteractive();
 }
 
-export function sendLongPressGesture(name: string) {
+export function longPressControl(name: string) {
   return sendGesture(listDetectors(getControl(name))[0]!, { duration: 600 });
 }
 
