@@ -4,7 +4,7 @@ import type { PostponedItem } from '@/domain/item';
 import { createItem, markDue, markForgotten, markRecalled } from '@/domain/itemTransitions';
 import type { Language } from '@/domain/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@/domain/time';
-import { createLocale } from '@/i18n/locale';
+import { getLocale } from '@/i18n/locale';
 
 const RECALL_PROBABILITY = 0.76;
 
@@ -22,7 +22,7 @@ export function createSampleHistory(options: SampleOptions): PostponedItem[] {
   const { itemCount, now, itemsPerDay = 15, language = 'en', seed = 20270108 } = options;
   const getRandom = createRandomGenerator(seed);
   const getRandomIndex = (length: number): number => Math.floor(getRandom() * length);
-  const { icons } = createLocale(language, false);
+  const { icons } = getLocale(language, false);
 
   return Array.from({ length: itemCount }, (_, index) => {
     const resolvedTime =

@@ -4,11 +4,12 @@ import {
   isOpen,
   isResolved,
   type PostponedItem,
+  type ResolvedItem,
 } from '@/domain/item';
 import { HOUR_MS } from '@/domain/time';
 
 import { MAX_ITEM_BYTES } from './itemSchema';
-import { getByteLength, MAX_VALUE_BYTES, splitBySize } from './valueSize';
+import { exceedsByteLimit, MAX_VALUE_BYTES, splitBySize } from './valueSize';
 
 const MAX_RESOLVED_COUNT = 100;
 
@@ -23,7 +24,7 @@ export function hasActiveAlarm(item: PostponedItem, now: number): boolean {
 
 /** Whether one more item might not fit. Only then can an active alarm be in an archive. */
 export function isValueFull(text: string): boolean {
-  return getByteLength(text) > MAX_VALUE_BYTES - MAX_ITEM_BYTES;
+  return exceedsByteLimit(text, MAX_VALUE_BYTES - MAX_ITEM_BYTES);
 }
 
 /** Returns `items` without its oldest resolved items, once it has over 100. Pinned ones stay. */
@@ -56,4 +57,38 @@ export function retainBySize(
     .sort((first, second) => (getLocalAlarmTime(first) ?? 0) - (getLocalAlarmTime(second) ?? 0));
   const [fittingItems = []] = splitBySize([...requiredItems, ...alarmItems]);
   return fittingItems.length < requiredItems.length ? requiredItems : fittingItems;
+}
+
+export interface Partition {
+  retainedItems: PostponedItem[];
+  /** `retainedItems` as JSON. */
+  text: string;
+  evictedItems: ResolvedItem[];
+}
+
+/** Divides the working set between the `items` key, which holds `storedItems`, and the archive. */
+export function partitionItems(
+  items: PostponedItem[],
+  storedItems: PostponedItem[],
+  now: number,
+): Partition {
+  // An item is not archived while its stored copy is open, or a kill would leave both states.
+  const storedOpenIds = new Set(storedItems.filter(isOpen).map((item) => item.id));
+  const hasUnstoredAnswer = (item: PostponedItem): boolean =>
+    isResolved(item) && storedOpenIds.has(item.id);
+
+  let retainedItems = retainByCount(
+    items,
+    (item) => hasActiveAlarm(item, now) || hasUnstoredAnswer(item),
+  );
+  let text = JSON.stringify(retainedItems);
+  if (isValueFull(text)) {
+    retainedItems = retainBySize(retainedItems, now, hasUnstoredAnswer);
+    text = JSON.stringify(retainedItems);
+  }
+  if (retainedItems === items) return { retainedItems, text, evictedItems: [] };
+
+  const retained = new Set(retainedItems);
+  const evictedItems = items.filter(isResolved).filter((item) => !retained.has(item));
+  return { retainedItems, text, evictedItems };
 }

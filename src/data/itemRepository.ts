@@ -1,11 +1,11 @@
 import { isOpen, isResolved, type PostponedItem, type ResolvedItem } from '@/domain/item';
 
-import { hasActiveAlarm, isValueFull, retainByCount, retainBySize } from './archivePolicy';
+import { hasActiveAlarm, isValueFull, type Partition, partitionItems } from './archivePolicy';
 import type { ArchiveRepository } from './archiveRepository';
 import type { GuardedStorage } from './guardedStorage';
 import { deduplicateItems } from './itemSchema';
 import { readItemList } from './readItemList';
-import { getByteLength, MAX_VALUE_BYTES } from './valueSize';
+import { exceedsByteLimit } from './valueSize';
 
 const ITEMS_KEY = 'items';
 
@@ -24,19 +24,7 @@ export function createItemRepository(
 ): ItemRepository {
   let savedItems: PostponedItem[] | null = null;
   let storedText: string | null = null;
-  let storedIds = new Set<string>();
-  let storedOpenIds = new Set<string>();
-
-  /** An item is not archived while its stored copy is open, or a kill would leave both states. */
-  function hasUnstoredAnswer(item: PostponedItem): boolean {
-    return isResolved(item) && storedOpenIds.has(item.id);
-  }
-
-  function recordStoredValue(text: string, items: PostponedItem[]): void {
-    storedText = text;
-    storedIds = new Set(items.map((item) => item.id));
-    storedOpenIds = new Set(items.filter(isOpen).map((item) => item.id));
-  }
+  let storedItems: PostponedItem[] = [];
 
   async function writeValue(text: string, items: PostponedItem[]): Promise<void> {
     if (text === storedText) return;
@@ -44,13 +32,29 @@ export function createItemRepository(
     storedText = null;
     if (items.length === 0) await storage.removeItem(ITEMS_KEY);
     else await storage.setItem(ITEMS_KEY, text);
-    recordStoredValue(text, items);
+    storedText = text;
+    storedItems = items;
+  }
+
+  async function archiveAndWriteValue(
+    { retainedItems, evictedItems, text }: Partition,
+    now: number,
+  ): Promise<void> {
+    const storedIds = new Set(storedItems.map((item) => item.id));
+    const isNewAlarm = (item: PostponedItem): boolean =>
+      !storedIds.has(item.id) && hasActiveAlarm(item, now);
+    // The archive is written first. After a kill in between, the copy under `items` wins.
+    await archive.putItems(evictedItems.filter((item) => !isNewAlarm(item)));
+    await writeValue(text, retainedItems);
+    // `load` looks for archived alarms only if `items` is full, so new ones wait until it is.
+    await archive.putItems(evictedItems.filter(isNewAlarm));
   }
 
   return {
     async load(now) {
       const { items, text, isDamaged } = await readItemList(storage, ITEMS_KEY);
-      recordStoredValue(text, items);
+      storedText = text;
+      storedItems = items;
       const archivedItems = isValueFull(text) ? await archive.readAll() : [];
       const alarmItems = archivedItems.filter((item) => hasActiveAlarm(item, now));
       return { items: deduplicateItems([...alarmItems, ...items]), isDamaged };
@@ -58,31 +62,15 @@ export function createItemRepository(
 
     async save(items, now) {
       if (items === savedItems) return [];
-      let retainedItems = retainByCount(
-        items,
-        (item) => hasActiveAlarm(item, now) || hasUnstoredAnswer(item),
-      );
-      let text = JSON.stringify(retainedItems);
-      if (isValueFull(text)) {
-        retainedItems = retainBySize(retainedItems, now, hasUnstoredAnswer);
-        text = JSON.stringify(retainedItems);
-      }
-      const retained = new Set(retainedItems);
-      const evictedItems = items.filter(isResolved).filter((item) => !retained.has(item));
-
-      const isNewAlarm = (item: PostponedItem): boolean =>
-        !storedIds.has(item.id) && hasActiveAlarm(item, now);
-
-      // The archive is written first. After a kill in between, the copy under `items` wins.
-      await archive.putItems(evictedItems.filter((item) => !isNewAlarm(item)));
-      await writeValue(text, retainedItems);
-      // `load` looks for archived alarms only if `items` is full, so new ones wait until it is.
-      await archive.putItems(evictedItems.filter(isNewAlarm));
+      const partition = partitionItems(items, storedItems, now);
+      const { retainedItems, evictedItems, text } = partition;
+      if (evictedItems.length === 0) await writeValue(text, retainedItems);
+      else await archiveAndWriteValue(partition, now);
       // Many answers in one write can exceed the limit. The next call archives them.
-      savedItems = getByteLength(text) > MAX_VALUE_BYTES ? null : items;
+      savedItems = exceedsByteLimit(text) ? null : items;
       return evictedItems.filter((item) => !hasActiveAlarm(item, now));
     },
 
-    isStoredOpen: (itemId) => storedOpenIds.has(itemId),
+    isStoredOpen: (itemId) => storedItems.some((item) => item.id === itemId && isOpen(item)),
   };
 }

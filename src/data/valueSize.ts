@@ -7,9 +7,14 @@ export function getByteLength(text: string): number {
   return encoder.encode(text).length;
 }
 
+export function exceedsByteLimit(text: string, limitBytes = MAX_VALUE_BYTES): boolean {
+  // A code unit takes at most three bytes, which spares a typical capture the encoding.
+  return text.length * 3 > limitBytes && getByteLength(text) > limitBytes;
+}
+
 /** Splits `records`, in order, into the fewest arrays that each serialize within the limit. */
 export function splitBySize<Element>(records: Element[]): Element[][] {
-  if (getByteLength(JSON.stringify(records)) <= MAX_VALUE_BYTES) return [records];
+  if (!exceedsByteLimit(JSON.stringify(records))) return [records];
 
   const chunks: Element[][] = [];
   let freeBytes = 0;

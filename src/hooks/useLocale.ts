@@ -1,11 +1,8 @@
-import { useMemo } from 'react';
-
-import { createLocale, type Locale } from '@/i18n/locale';
+import type { Locale } from '@/i18n/locale';
+import { selectLocale } from '@/state/selectors';
 
 import { useAppState } from './appContext';
 
 export function useLocale(): Locale {
-  const language = useAppState((state) => state.settings.language);
-  const is24Hour = useAppState((state) => state.is24Hour);
-  return useMemo(() => createLocale(language, is24Hour), [language, is24Hour]);
+  return useAppState(selectLocale);
 }

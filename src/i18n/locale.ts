@@ -21,7 +21,17 @@ export interface Locale extends TimeFormat {
   formatTitle: (item: PostponedItem) => string;
 }
 
-export function createLocale(language: Language, is24Hour: boolean): Locale {
+const localeCache = new Map<string, Locale>();
+
+/** Returns the same object for the same arguments, so it is safe as a hook's dependency. */
+export function getLocale(language: Language, is24Hour: boolean): Locale {
+  const key = `${language}.${is24Hour}`;
+  const locale = localeCache.get(key) ?? createLocale(language, is24Hour);
+  localeCache.set(key, locale);
+  return locale;
+}
+
+function createLocale(language: Language, is24Hour: boolean): Locale {
   const t = createTranslate(DICTIONARIES[language]);
   const icons = ICON_TEXTS[language];
   return {

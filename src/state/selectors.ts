@@ -2,14 +2,14 @@ import { getArchiveMonth } from '@/data/archiveMonth';
 import { isDue, isOpen, isResolved, type PostponedItem, type ResolvedItem } from '@/domain/item';
 import { getStatisticsStartTime } from '@/domain/statistics';
 import { toTimestamp } from '@/domain/time';
-import { createLocale, type Locale } from '@/i18n/locale';
+import { getLocale, type Locale } from '@/i18n/locale';
 
 import type { AppState, ArchiveCache } from './appState';
 
 export type ReminderProblem = 'notifications' | 'channel' | 'scheduleFailed' | 'exactAlarms';
 
 export function selectLocale({ settings, is24Hour }: AppState): Locale {
-  return createLocale(settings.language, is24Hour);
+  return getLocale(settings.language, is24Hour);
 }
 
 export function selectItem(state: AppState, itemId: string): PostponedItem | undefined {

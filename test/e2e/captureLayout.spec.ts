@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@/domain/settings';
-import { createLocale } from '@/i18n/locale';
+import { getLocale } from '@/i18n/locale';
 
 import { expect, test } from './support/fixtures';
 import { getButton, openPreview } from './support/preview';
@@ -28,7 +28,7 @@ test('Undo is in view after a capture at the end of a scrolled grid', async ({ p
 for (const display of DISPLAYS) {
   for (const language of LANGUAGES) {
     test(`the banner moves no tile at ${display.name} in ${language}`, async ({ page }) => {
-      const { t, icons } = createLocale(language, false);
+      const { t, icons } = getLocale(language, false);
       await openPreview(page, { ...LONG_BANNER, settings: { language, defaultDelayMin: 1440 } });
       await getButton(page, icons.call.label).waitFor();
       await applyDisplay(page, display);

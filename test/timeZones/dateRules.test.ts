@@ -5,7 +5,7 @@ import { getDefaultTargetTime } from '@/domain/detailForm';
 import { getHistorySections } from '@/domain/history';
 import { getStatistics } from '@/domain/statistics';
 import { toTimestamp } from '@/domain/time';
-import { createLocale } from '@/i18n/locale';
+import { getLocale } from '@/i18n/locale';
 
 import { buildResolvedItem } from '../support/storeItems';
 
@@ -91,6 +91,6 @@ describe.each([
   });
 
   test('is "Tomorrow" 1 ms earlier', () => {
-    expect(createLocale('en', false).formatDay(startTime, startTime - 1)).toBe('Tomorrow');
+    expect(getLocale('en', false).formatDay(startTime, startTime - 1)).toBe('Tomorrow');
   });
 });

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/domain/settings';
 
 import { en, type MessageKey } from '../en';
 import { ko } from '../ko';
-import { createLocale } from '../locale';
+import { getLocale } from '../locale';
 
 const DICTIONARIES = { en, ko };
 
@@ -23,7 +23,7 @@ test('both languages have the same keys with the same placeholders', () => {
 });
 
 describe.each(LANGUAGES)('in %s', (language) => {
-  const iconTexts = Object.values(createLocale(language, false).icons);
+  const iconTexts = Object.values(getLocale(language, false).icons);
   const messages = Object.entries(DICTIONARIES[language]);
   const labels = iconTexts.map(({ label }) => label);
   // An English label counts at the start of a word, since "recall" does not give "Call" away.

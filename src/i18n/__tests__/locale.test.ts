@@ -1,10 +1,8 @@
 import { buildItem } from '../../../test/support/buildItem';
-import { createLocale, formatRate } from '../locale';
+import { getLocale, formatRate } from '../locale';
 
 test('inserts user text as typed', () => {
-  expect(createLocale('en', false).t('item.hint', { hint: '$& {hint}' })).toBe(
-    'Your hint: $& {hint}',
-  );
+  expect(getLocale('en', false).t('item.hint', { hint: '$& {hint}' })).toBe('Your hint: $& {hint}');
 });
 
 test.each([
@@ -12,7 +10,7 @@ test.each([
   ['ko', '치과', '전화 – 치과'],
   ['en', null, 'Call'],
 ] as const)('in %s titles the detail %j as %j', (language, detail, title) => {
-  expect(createLocale(language, false).formatTitle(buildItem({ detail }))).toBe(title);
+  expect(getLocale(language, false).formatTitle(buildItem({ detail }))).toBe(title);
 });
 
 test.each([

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 import { NOW } from '../../../test/support/buildItem';
-import { createLocale } from '../locale';
+import { getLocale } from '../locale';
 import { formatCountdown } from '../timeFormat';
 
-const LOCALES = [createLocale('en', false), createLocale('ko', false)];
+const LOCALES = [getLocale('en', false), getLocale('ko', false)];
 
 test.each([
   [HOUR_MS, '60:00'],
@@ -56,5 +56,5 @@ test.each([
 });
 
 test('follows the 24-hour setting', () => {
-  expect(createLocale('ko', true).formatTime('2027-01-08T15:05Z')).toBe('15:05');
+  expect(getLocale('ko', true).formatTime('2027-01-08T15:05Z')).toBe('15:05');
 });

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Language } from '@/domain/settings';
 import { en, type MessageKey } from '@/i18n/en';
 import { ko } from '@/i18n/ko';
-import { createLocale, type Locale } from '@/i18n/locale';
+import { getLocale, type Locale } from '@/i18n/locale';
 
 import { openPreview, type PreviewSetup } from './preview';
 
@@ -36,7 +36,7 @@ export interface Scenario {
 }
 
 export async function openScenario(page: Page, scenario: Scenario, language: Language) {
-  const locale = createLocale(language, false);
+  const locale = getLocale(language, false);
   const setup =
     (typeof scenario.setup === 'function' ? scenario.setup(locale) : scenario.setup) ?? {};
   const getPattern = (key: MessageKey) =>

@@ -1,7 +1,7 @@
 import type { PostponedItem } from '@/domain/item';
 import type { Language } from '@/domain/settings';
 import { getStatistics } from '@/domain/statistics';
-import { createLocale } from '@/i18n/locale';
+import { getLocale } from '@/i18n/locale';
 
 import { buildAnswers } from '../../../../test/support/screenFixtures';
 import { formatWeekSummary } from '../weekSummary';
@@ -9,10 +9,9 @@ import { formatWeekSummary } from '../weekSummary';
 function listSummaryLines(items: PostponedItem[], language: Language = 'en', date = '2027-01-08') {
   const today = Date.parse(date);
   const { week } = getStatistics(items, today);
-  return formatWeekSummary(
-    { week, today, unansweredCount: 2 },
-    createLocale(language, false),
-  ).split('\n');
+  return formatWeekSummary({ week, today, unansweredCount: 2 }, getLocale(language, false)).split(
+    '\n',
+  );
 }
 
 test('has the period, score, counts, active days and unanswered items, and no task text', () => {
