@@ -1,5 +1,3 @@
-import type { ImageSourcePropType } from 'react-native';
-
 import type { IconKey } from '@/domain/icons';
 
 import bank from '../../assets/glyphs/bank.webp';
@@ -44,8 +42,8 @@ import trashSmall from '../../assets/glyphs/small/trash.webp';
 import trash from '../../assets/glyphs/trash.webp';
 
 interface GlyphSources {
-  small: ImageSourcePropType;
-  large: ImageSourcePropType;
+  small: number;
+  large: number;
 }
 
 /** The grid uses the small images, so start-up does not decode 20 large ones. */

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  FlexWidget,
-  ImageWidget,
-  type ImageWidgetSource,
-  TextWidget,
-} from 'react-native-android-widget';
+import { FlexWidget, ImageWidget, TextWidget } from 'react-native-android-widget';
 
 import { GLYPH_SOURCES } from '@/components/glyphSources';
 import type { ThemeColors } from '@/components/theme/colors';
@@ -23,7 +18,7 @@ interface WidgetTileProps {
 /** Its click action is its icon key. */
 export function WidgetTile({ tile, layout, colors }: WidgetTileProps): ReactElement {
   // An asset id. A release build resolves it to a drawable resource, so no network is involved.
-  const glyph = GLYPH_SOURCES[tile.iconKey].small as ImageWidgetSource;
+  const glyph = GLYPH_SOURCES[tile.iconKey].small;
   return (
     <FlexWidget
       clickAction={tile.iconKey}

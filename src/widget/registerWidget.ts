@@ -64,7 +64,7 @@ export function registerWidget(store: AppStore, services: CoreServices): void {
     if (lastTap !== null && selectOpenCount(state) !== selectOpenCount(previous)) lastTap = null;
     clearTimeout(redrawTimer);
     // Android suspends timers in the background, which is when the widget comes into view.
-    if (previous.isForeground && !state.isForeground) redrawIfChanged();
-    else redrawTimer = setTimeout(redrawIfChanged, REDRAW_DELAY_MS);
+    if (state.isForeground) redrawTimer = setTimeout(redrawIfChanged, REDRAW_DELAY_MS);
+    else if (previous.isForeground) redrawIfChanged();
   });
 }
