@@ -17,7 +17,8 @@ interface DeleteSheetProps {
 export function DeleteSheet({ item, isVisible, onClose }: DeleteSheetProps): ReactNode {
   const { t } = useLocale();
   const { deleteItem } = useActions();
-  const hasEvent = item.calendarEventId !== null;
+  // A failed write can leave an event whose id was not stored.
+  const hasEvent = item.calendarEventId !== null || item.calendarSync === 'failed';
 
   async function confirmDelete(deletesEvent: boolean): Promise<void> {
     onClose();
