@@ -10,10 +10,11 @@ import { CALENDAR_MODES, NOTIFIER_MODES, STORAGE_MODES, TEXT_SIZE_MODES } from '
 import { ModeSelect } from './ModeSelect';
 import { loadSampleData, resetPreview } from './resetPreview';
 
+const SAMPLE_URL = 'itta://capture/parcel';
 const TIME_STEPS = { '+10 min': 10 * MINUTE_MS, '+1 hour': HOUR_MS, '+1 day': DAY_MS };
 
 export function ControlPanel({ services }: { services: PreviewServices }): ReactNode {
-  const { clock, notifier, calendar, storage, system } = services;
+  const { clock, notifier, calendar, storage, system, launcher } = services;
   const { scheduled, delivered } = useStore(notifier.state);
   const { events } = useStore(calendar.state);
   // On a phone these things change while the app is away, so each one ends with its return.
@@ -59,6 +60,9 @@ export function ControlPanel({ services }: { services: PreviewServices }): React
           {label}
         </button>
       ))}
+
+      <h2>Open a link</h2>
+      <button onClick={() => launcher.openUrl(SAMPLE_URL)}>{SAMPLE_URL}</button>
 
       <h2>Replace all data</h2>
       <button onClick={() => loadSampleData(services, 320, 5)}>Sample data</button>

@@ -10,6 +10,10 @@ html {
 body {
   word-break: keep-all;
 }
+[dir='auto'] {
+  min-width: 0;
+  max-width: 100%;
+}
 textarea {
   field-sizing: content;
 }

@@ -88,6 +88,5 @@ const useStyles = createStyleHook(({ fontScale, isLargeText }) => ({
     flexGrow: 1,
     flexBasis: isLargeText ? '45%' : '30%',
     minWidth: 72 * Math.max(1, fontScale),
-    minHeight: 76,
   },
 }));

@@ -17,5 +17,13 @@ interface IconProps {
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const { colors, fontScale } = useAppTheme();
   const scaledSize = Math.round(size * Math.min(fontScale, MAX_ICON_SCALE));
-  return <Ionicons aria-hidden name={name} size={scaledSize} color={colors[color]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={scaledSize}
+      color={colors[color]}
+      style={{ flexShrink: 0 }}
+    />
+  );
 }

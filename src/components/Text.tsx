@@ -58,7 +58,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%', letterSpacing: -0.2, includeFontPadding: false },
+  text: { flexShrink: 1, letterSpacing: -0.2, includeFontPadding: false },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

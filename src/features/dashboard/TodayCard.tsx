@@ -67,21 +67,17 @@ export function TodayCard({ counts }: { counts: RecallCounts }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ fontScale }) => ({
+const useStyles = createStyleHook(({ isLargeText }) => ({
   card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexDirection: isLargeText ? 'column' : 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.lg,
     padding: 20,
   },
   counts: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 120 * fontScale,
+    ...(isLargeText ? { alignSelf: 'stretch' } : { flex: 1 }),
     gap: SPACING.sm,
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
   },
   row: {
     flexDirection: 'row',

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { PictureHeading } from '@/components/PictureHeading';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/components/theme';
+import { createStyleHook, SPACING } from '@/components/theme';
 import type { WaitBucket } from '@/domain/statistics';
 import { useLocale } from '@/hooks/useLocale';
 import { formatRate } from '@/i18n/locale';
 
 export function WaitTimeCard({ buckets }: { buckets: WaitBucket[] }): ReactNode {
+  const styles = useStyles();
   const { t } = useLocale();
   if (buckets.length === 0) return null;
   return (
@@ -24,14 +25,12 @@ export function WaitTimeCard({ buckets }: { buckets: WaitBucket[] }): ReactNode 
         <View key={fromMin} accessible style={styles.bucket}>
           <View style={styles.row}>
             <Text style={styles.label}>{t(`dashboard.wait${fromMin}`)}</Text>
-            <View style={styles.row}>
-              <Text variant="caption" color="textSecondary">
-                {t('dashboard.count', { recalled, total: recalled + forgotten })}
-              </Text>
-              <Text variant="bodyBold" hasTabularDigits>
-                {formatRate(rate)}
-              </Text>
-            </View>
+            <Text variant="caption" color="textSecondary">
+              {t('dashboard.count', { recalled, total: recalled + forgotten })}
+            </Text>
+            <Text variant="bodyBold" hasTabularDigits>
+              {formatRate(rate)}
+            </Text>
           </View>
           <ProgressBar percent={rate ?? 0} />
         </View>
@@ -40,14 +39,14 @@ export function WaitTimeCard({ buckets }: { buckets: WaitBucket[] }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ isLargeText }) => ({
   bucket: { gap: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    maxWidth: '100%',
   },
-  label: { flexGrow: 1 },
-});
+  label: isLargeText ? { width: '100%' } : { flexGrow: 1 },
+}));
