@@ -5,10 +5,17 @@ import { INPUT_DELAY_MS } from './theme';
 
 interface InputGuardProps extends ViewProps {
   isVisible: boolean;
+  /** A new value restarts the delay, for content that has moved under the finger. */
+  layoutKey?: unknown;
 }
 
 /** Ignores touches briefly after it comes into view, so a double tap cannot act on two screens. */
-export function InputGuard({ isVisible, style, ...viewProps }: InputGuardProps): ReactNode {
+export function InputGuard({
+  isVisible,
+  layoutKey,
+  style,
+  ...viewProps
+}: InputGuardProps): ReactNode {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
@@ -18,7 +25,7 @@ export function InputGuard({ isVisible, style, ...viewProps }: InputGuardProps):
       clearTimeout(timer);
       setIsEnabled(false);
     };
-  }, [isVisible]);
+  }, [isVisible, layoutKey]);
 
   return <View {...viewProps} collapsable={false} style={[style, !isEnabled && styles.disabled]} />;
 }

@@ -91,6 +91,7 @@ export const en = {
   'pending.setOn': 'Set {day}, {time}',
   'pending.opensAt': 'Opens at {time}',
   'pending.notDue': 'Not yet. It opens at {time}.',
+  'pending.notDueUntilDay': 'Not yet. It opens on {day} at {time}.',
   'pending.help': 'A task opens when its time comes.\nSwipe left to cancel one.',
   'pending.empty': 'Nothing is waiting. Tap a picture to set a task aside.',
   'pending.cancelRow': 'Cancel the task with {picture}',

@@ -93,6 +93,7 @@ export const ko: Record<MessageKey, string> = {
   'pending.setOn': '{day} {time}에 담음',
   'pending.opensAt': '{time}에 열려요',
   'pending.notDue': '아직이에요. {time}에 열려요.',
+  'pending.notDueUntilDay': '아직이에요. {day} {time}에 열려요.',
   'pending.help': '시간이 되면 열어 볼 수 있어요.\n왼쪽으로 밀면 취소돼요.',
   'pending.empty': '기다리는 일이 없어요.\n그림을 눌러 담아 보세요.',
   'pending.cancelRow': '{picture} 그림으로 담은 일 취소',

@@ -53,7 +53,7 @@ export interface AppState {
   banner: Banner | null;
   toast: { text: string } | null;
   isExactAlarmPromptVisible: boolean;
-  /** Unsaved Detail forms by item id, so that leaving a form loses no text. */
+  /** Unsaved forms by item id (`edit.<id>` for an edit), so that leaving one loses no text. */
   drafts: ReadonlyMap<string, DetailValues>;
 
   isForeground: boolean;

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DelayPicker } from '@/components/DelayPicker';
+import { InputGuard } from '@/components/InputGuard';
 import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TextField } from '@/components/TextField';
+import { SPACING } from '@/components/theme';
 import { MAX_HINT_LENGTH } from '@/domain/item';
 import { countCodePoints } from '@/domain/text';
 import { useAppState } from '@/hooks/appContext';
@@ -38,11 +40,13 @@ export function DelayForm({ onSubmit }: DelayFormProps): ReactNode {
           />
         </View>
       )}
-      <DelayPicker
-        submitLabel={t('delay.confirm')}
-        isDisabled={isHintTooLong}
-        onSubmit={(delayMin) => onSubmit({ delayMin, hint: hint ?? '' })}
-      />
+      <InputGuard isVisible layoutKey={hint === null} style={styles.picker}>
+        <DelayPicker
+          submitLabel={t('delay.confirm')}
+          isDisabled={isHintTooLong}
+          onSubmit={(delayMin) => onSubmit({ delayMin, hint: hint ?? '' })}
+        />
+      </InputGuard>
       {hint === null && (
         <Button
           label={t('delay.addHint')}
@@ -54,3 +58,7 @@ export function DelayForm({ onSubmit }: DelayFormProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.md },
+});

@@ -1,31 +1,34 @@
-import { router, usePreventRemove } from 'expo-router';
+import { router, useIsFocused, usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { type DetailValues, toDetailValues } from '@/domain/detailForm';
 import type { ResolvedItem } from '@/domain/item';
-import { useActions } from '@/hooks/appContext';
+import { useActions, useAppState } from '@/hooks/appContext';
 import { useLocale } from '@/hooks/useLocale';
 
 import { DetailForm } from './DetailForm';
 
 export function EditForm({ item }: { item: ResolvedItem }): ReactNode {
   const { t } = useLocale();
-  const { editItem } = useActions();
-  const [draft, setDraft] = useState<DetailValues | null>(null);
+  const { editItem, setDraft } = useActions();
+  const isFocused = useIsFocused();
+  const draftKey = `edit.${item.id}`;
+  const draft = useAppState((state) => state.drafts.get(draftKey) ?? null);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const allowNavigation = usePreventRemove(draft !== null, setBlockedNavigation);
+  // A notification can cover the form, which must not then block the way back to Capture.
+  const allowNavigation = usePreventRemove(isFocused && draft !== null, setBlockedNavigation);
 
   function saveEdit(values: DetailValues): void {
     void editItem(item.id, values);
-    setDraft(null);
+    setDraft(draftKey, null);
     allowNavigation();
     router.back();
   }
 
   function discardDraft(): void {
-    setDraft(null);
+    setDraft(draftKey, null);
     setBlockedNavigation(null);
     blockedNavigation?.repeat();
   }
@@ -36,7 +39,7 @@ export function EditForm({ item }: { item: ResolvedItem }): ReactNode {
         title={t('task.edit')}
         item={item}
         values={draft ?? toDetailValues(item)}
-        onChange={setDraft}
+        onChange={(values) => setDraft(draftKey, values)}
         onSubmit={saveEdit}
       />
       <Sheet

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { InputGuard } from '@/components/InputGuard';
 import { Text } from '@/components/Text';
 import { createStyleHook, SPACING, useAppTheme } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
@@ -24,11 +25,16 @@ export function TabBar({ state }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const { windowWidth } = useAppTheme();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const maxFontScale = windowWidth / TABS.length / LABEL_WIDTH;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <InputGuard
+      isVisible={isFocused}
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ routeName, href, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -54,7 +60,7 @@ export function TabBar({ state }: BottomTabBarProps): ReactNode {
           </Touchable>
         );
       })}
-    </View>
+    </InputGuard>
   );
 }
 

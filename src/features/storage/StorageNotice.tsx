@@ -14,6 +14,8 @@ export function StorageNotice(): ReactNode {
   const status = useAppState((state) => state.storageStatus);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  // An automatic retry can succeed while the sheet is open.
+  if (status === 'ok' && isSheetVisible) setIsSheetVisible(false);
   if (status === 'ok') return null;
 
   function openSheet(): void {

@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { type DetailValues, toRecallDetails, validateDetails } from '@/domain/detailForm';
 import { isDue, isResolved, type PostponedItem } from '@/domain/item';
 import { applyElapsedTime, markForgotten, markRecalled } from '@/domain/itemTransitions';
@@ -15,7 +17,8 @@ export interface RecallActions {
   showForgottenBanner: (item: PostponedItem) => void;
   /** Updates the store synchronously, unless `values` is invalid or the item is not due. */
   recallItem: (itemId: string, values: DetailValues) => Promise<void>;
-  setDraft: (itemId: string, values: DetailValues) => void;
+  /** Null `values` remove the draft. */
+  setDraft: (draftKey: string, values: DetailValues | null) => void;
 }
 
 export function createRecallActions(
@@ -26,11 +29,14 @@ export function createRecallActions(
   const { getState, setState, services } = context;
 
   function getRefusalText(item: PostponedItem | undefined): string {
-    const { t, formatTime } = context.getLocale();
+    const { t, formatTime, formatMonthDay } = context.getLocale();
     if (item === undefined && context.persistence.storage.isReadOnly()) return t('item.unreadable');
     if (item === undefined || item.status === 'cancelled') return t('item.cancelled');
     if (isResolved(item)) return t('item.answered');
-    return t('pending.notDue', { time: formatTime(item.dueAt) });
+    const time = formatTime(item.dueAt);
+    return isSameDay(item.dueAt, services.getTime())
+      ? t('pending.notDue', { time })
+      : t('pending.notDueUntilDay', { day: formatMonthDay(Date.parse(item.dueAt)), time });
   }
 
   return {
@@ -61,8 +67,11 @@ export function createRecallActions(
       ]);
     },
 
-    setDraft(itemId, values) {
-      setState({ drafts: new Map(getState().drafts).set(itemId, values) });
+    setDraft(draftKey, values) {
+      const drafts = new Map(getState().drafts);
+      if (values === null) drafts.delete(draftKey);
+      else drafts.set(draftKey, values);
+      setState({ drafts });
     },
   };
 }
