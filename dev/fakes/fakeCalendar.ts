@@ -14,7 +14,7 @@ export const SAMPLE_CALENDARS: CalendarInfo[] = [
 
 const LOCAL_CALENDAR: CalendarInfo = { id: 'itta', title: 'Itta', accountName: null };
 
-export interface FakeEvent extends Omit<CalendarEventFields, 'startAt'> {
+interface FakeEvent extends Omit<CalendarEventFields, 'startAt'> {
   id: string;
   calendarId: string;
   /** An ISO timestamp. */

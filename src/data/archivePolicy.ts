@@ -28,7 +28,7 @@ export function isValueFull(text: string): boolean {
 }
 
 /** Returns `items` without its oldest resolved items, once it has over 100. Pinned ones stay. */
-export function retainByCount(
+function retainByCount(
   items: PostponedItem[],
   isPinned: (item: PostponedItem) => boolean,
 ): PostponedItem[] {
@@ -46,10 +46,10 @@ export function retainByCount(
 }
 
 /** Returns every open or pinned item, and as many of the soonest active alarms as also fit. */
-export function retainBySize(
+function retainBySize(
   items: PostponedItem[],
   now: number,
-  isPinned: (item: PostponedItem) => boolean = () => false,
+  isPinned: (item: PostponedItem) => boolean,
 ): PostponedItem[] {
   const requiredItems = items.filter((item) => isOpen(item) || isPinned(item));
   const alarmItems = items

@@ -15,6 +15,9 @@ const VALIDATION_BATCH_SIZE = 2000;
 /** Text that only a backup holds, whatever the order of its keys. */
 const BACKUP_SIGNATURE = /"itta-backup"|"iconKey"/;
 
+/** Decoding leaves this where a file is not UTF-8. An export holds it only as an escape. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 export interface Backup {
   settings: Settings;
   items: PostponedItem[];
@@ -31,7 +34,7 @@ export function serializeBackup(items: PostponedItem[], settings: Settings, now:
     exportedAt: toTimestamp(now),
     settings,
     items: items.filter(isNotCancelled),
-  });
+  }).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
 export async function parseBackup(
@@ -41,6 +44,7 @@ export async function parseBackup(
 ): Promise<Backup | BackupError> {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
+  if (json.includes(REPLACEMENT_CHARACTER)) return 'foreign';
   const file = parseJson(json);
   if (file === undefined)
     return json === '' || BACKUP_SIGNATURE.test(json) ? 'truncated' : 'foreign';

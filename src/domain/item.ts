@@ -2,7 +2,7 @@ import type { IconKey } from './icons';
 import { MINUTE_MS } from './time';
 
 export const ITEM_STATUSES = ['pending', 'due', 'recalled', 'forgotten', 'cancelled'] as const;
-export type ItemStatus = (typeof ITEM_STATUSES)[number];
+type ItemStatus = (typeof ITEM_STATUSES)[number];
 
 export const CALENDAR_SYNC_STATES = ['none', 'synced', 'failed', 'denied'] as const;
 export type CalendarSync = (typeof CALENDAR_SYNC_STATES)[number];

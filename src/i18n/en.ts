@@ -90,6 +90,7 @@ export const en = {
   'pending.setAt': 'Set at {time}',
   'pending.setOn': 'Set {day}, {time}',
   'pending.opensAt': 'Opens at {time}',
+  'pending.opensOn': 'Opens on {day} at {time}',
   'pending.notDue': 'Not yet. It opens at {time}.',
   'pending.notDueUntilDay': 'Not yet. It opens on {day} at {time}.',
   'pending.help': 'A task opens when its time comes.\nSwipe left to cancel one.',

@@ -92,6 +92,7 @@ export const ko: Record<MessageKey, string> = {
   'pending.setAt': '{time}에 담음',
   'pending.setOn': '{day} {time}에 담음',
   'pending.opensAt': '{time}에 열려요',
+  'pending.opensOn': '{day} {time}에 열려요',
   'pending.notDue': '아직이에요. {time}에 열려요.',
   'pending.notDueUntilDay': '아직이에요. {day} {time}에 열려요.',
   'pending.help': '시간이 되면 열어 볼 수 있어요.\n왼쪽으로 밀면 취소돼요.',

@@ -70,7 +70,7 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-export interface DateTimePickerService {
+interface DateTimePickerService {
   /** Android shows its own dialog. The iOS picker is a view that the app puts in a sheet. */
   presentation: 'dialog' | 'inline';
   Picker: ComponentType<DateTimePickerProps>;

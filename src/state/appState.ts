@@ -11,7 +11,7 @@ import type {
   PermissionStatus,
 } from '@/services/types';
 
-export type StorageStatus = 'ok' | 'writeFailed' | ReadOnlyReason;
+type StorageStatus = 'ok' | 'writeFailed' | ReadOnlyReason;
 
 export interface ArchiveCache {
   /** Shares no id with the working set. */
@@ -23,7 +23,7 @@ export interface ArchiveCache {
 export const UNLOADED_ARCHIVE: ArchiveCache = { items: [], loadedFromMonth: Infinity };
 export const EMPTY_ARCHIVE: ArchiveCache = { items: [], loadedFromMonth: 0 };
 
-export interface CalendarAccess {
+interface CalendarAccess {
   permission: PermissionStatus;
   calendars: CalendarInfo[];
 }

@@ -54,7 +54,7 @@ export function createAppStore(services: CoreServices): AppStore {
     ...permissionActions,
     ...createCaptureActions(context, storageActions.loadState),
     ...createHistoryActions(context, calendarSynchronizer),
-    ...createNotificationActions(context, recallActions, storageActions.loadState),
+    ...createNotificationActions(context, recallActions, archiveActions, storageActions.loadState),
     ...createSettingsActions(context, permissionActions),
     ...createBackupActions(context),
     startLifecycle: () => startLifecycle(context, store, permissionActions),

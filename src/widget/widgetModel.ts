@@ -8,7 +8,7 @@ export interface WidgetTap {
   time: number;
 }
 
-export interface WidgetStatus {
+interface WidgetStatus {
   text: string;
   tone: 'brand' | 'success' | 'warning' | 'error';
 }

@@ -15,7 +15,7 @@ export function listNodes(node) {
   return [node, ...node.children.flatMap(listNodes)];
 }
 
-export function listTexts(tree) {
+function listTexts(tree) {
   return listNodes(tree).flatMap(({ props }) => props.text ?? []);
 }
 

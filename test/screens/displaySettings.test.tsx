@@ -3,7 +3,14 @@ import type { PropsWithChildren } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { buildItem } from '../support/buildItem';
-import { createDevice, launchApp, pressControl, renderApp, restartApp } from '../support/renderApp';
+import {
+  createDevice,
+  launchApp,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitUntilInteractive,
+} from '../support/renderApp';
 import {
   openTab,
   renderSettings,
@@ -124,6 +131,7 @@ describe('text size', () => {
     await pressControl('Call');
     expectControl('Undo');
     await reopenApp(app, '2027-01-08T10:01:00Z');
+    await waitUntilInteractive();
     await pressControl(/pending/);
     await pressControl(/^Recall now/);
     await pressControl('I remember');

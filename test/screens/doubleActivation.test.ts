@@ -177,6 +177,28 @@ describe('the second tap does not activate the control that appears under it', (
     expectPathname('/');
   });
 
+  test('the count, after Undo in large text', async () => {
+    await renderApp({ system: { fontScale: 2 } });
+    await pressControl('Call');
+
+    await pressQuickly('Undo');
+    await pressControl('0 pending');
+
+    expectPathname('/');
+  });
+
+  test('a History row, after its Retry', async () => {
+    await renderApp({
+      items: [buildItem({ status: 'recalled', calendarSync: 'failed' })],
+      initialUrl: '/history',
+    });
+
+    await pressQuickly(/^Retry/);
+    await pressControl(/^Call dentist/);
+
+    expectPathname('/history');
+  });
+
   test('a delay preset, after "Add a hint"', async () => {
     const app = await renderApp();
     await longPressControl('Bank');

@@ -169,3 +169,17 @@ test('the alarm of a task that is not in the calendar opens that task', async ()
   expectPathname('/task/due');
   expectControl('Call dentist', 'heading');
 });
+
+test('the alarm of a deleted task says that it was cancelled', async () => {
+  const app = await renderApp({
+    items: [buildItem({ id: 'task', status: 'recalled' })],
+    initialUrl: '/task/task',
+  });
+  const [alarm] = app.notifier.state.getState().scheduled;
+  await pressControl('Delete');
+  await pressControl('Delete task');
+
+  await tapNotification(app, alarm);
+
+  expectText('This item was cancelled');
+});

@@ -1,3 +1,6 @@
+import { act } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
 import { advanceTime, pressControl } from '../support/renderApp';
 import { renderRecall } from '../support/screenActions';
 import {
@@ -134,3 +137,14 @@ describe('"I forgot"', () => {
     ]);
   });
 });
+
+if (Platform.OS === 'android') {
+  test('the Back button leaves the reveal for the confirmation on Capture', async () => {
+    await renderRecall();
+    await pressControl('I forgot');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}));
+
+    expectText('Noted. It was');
+  });
+}

@@ -23,7 +23,7 @@ export const LIGHT_COLORS = {
   purple: '#E4E0FD',
 } as const;
 
-export type ColorName = keyof typeof LIGHT_COLORS;
+type ColorName = keyof typeof LIGHT_COLORS;
 export type ThemeColors = Record<ColorName, `#${string}`>;
 
 export const DARK_COLORS: ThemeColors = {

@@ -57,3 +57,19 @@ test('does not export cancelled items', () => {
 
   expect(JSON.parse(text).items).toEqual([]);
 });
+
+test('refuses a backup that was saved in a legacy code page', async () => {
+  const text = serializeBackup([buildItem({ status: 'recalled', detail: 'Café' })], SETTINGS, NOW);
+
+  expect(await parseText(Buffer.from(text, 'latin1').toString('utf8'))).toBe('foreign');
+});
+
+test('keeps a replacement character that is part of a detail', async () => {
+  const text = serializeBackup(
+    [buildItem({ status: 'recalled', detail: 'a\ufffd' })],
+    SETTINGS,
+    NOW,
+  );
+
+  expect(await parseText(text)).toMatchObject({ items: [{ detail: 'a\ufffd' }] });
+});

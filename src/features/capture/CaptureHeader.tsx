@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GradientCard } from '@/components/GradientCard';
+import { InputGuard } from '@/components/InputGuard';
 import { Text } from '@/components/Text';
 import { SPACING, useAppTheme } from '@/components/theme';
 import { useActions, useAppState } from '@/hooks/appContext';
@@ -45,7 +46,13 @@ export function CaptureHeader(): ReactNode {
           </Text>
         </HeaderButton>
       )}
-      {!(canUndo && isStacked) && <PendingButton isWide={isStacked} />}
+      {!isStacked && <PendingButton isWide={false} />}
+      {/* In the stack this takes Undo's position, where a second tap must not reach it. */}
+      {isStacked && !canUndo && (
+        <InputGuard isVisible>
+          <PendingButton isWide />
+        </InputGuard>
+      )}
     </GradientCard>
   );
 }

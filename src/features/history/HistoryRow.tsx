@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { GlyphTile } from '@/components/GlyphTile';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { createStyleHook, RADIUS, SPACING, useAppTheme } from '@/components/theme';
+import { createStyleHook, INPUT_DELAY_MS, RADIUS, SPACING, useAppTheme } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import type { ResolvedItem } from '@/domain/item';
 import { useActions, useAppState } from '@/hooks/appContext';
@@ -27,6 +27,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
   const { t, icons, formatDayAndTime } = useLocale();
   const { retryCalendarSync } = useActions();
   const today = useAppState((state) => state.today);
+  const [isRetrying, setIsRetrying] = useState(false);
   const { badge, canRetry } = useItemStatus(item);
   const captureTimeText = useCaptureTimeText('pending', item.createdAt, item.resolvedAt);
   const { label } = icons[item.iconKey];
@@ -37,10 +38,18 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
   const spokenParts = [title, subtitle, badge.label, ...(item.isDemo ? [t('common.demo')] : [])];
   const isInline = !isLargeText && title.length <= MAX_INLINE_TITLE_LENGTH;
 
+  // The row takes Retry's position once that goes, so it stays disabled for a second tap.
+  async function retrySync(): Promise<void> {
+    setIsRetrying(true);
+    await retryCalendarSync(item.id);
+    setTimeout(() => setIsRetrying(false), INPUT_DELAY_MS);
+  }
+
   return (
     <Card style={[styles.card, isInline && styles.inline]}>
       <Touchable
         label={spokenParts.join(', ')}
+        disabled={isRetrying}
         onPress={() => router.push(getItemHref('task', item.id))}
         style={[styles.content, isInline && [styles.inline, styles.fill]]}
       >
@@ -58,11 +67,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedIte
         {!canRetry && isInline && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </Touchable>
       {canRetry && (
-        <Touchable
-          label={t('sync.retryItem', { title })}
-          onPress={() => retryCalendarSync(item.id)}
-          style={styles.retry}
-        >
+        <Touchable label={t('sync.retryItem', { title })} onPress={retrySync} style={styles.retry}>
           <Text variant="captionBold" color="primary" isCentered>
             {t('common.retry')}
           </Text>

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { Text } from '@/components/Text';
 import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/components/theme';
 import { Touchable } from '@/components/Touchable';
 import { isDue, type PostponedItem } from '@/domain/item';
-import { useActions } from '@/hooks/appContext';
+import { useActions, useAppState } from '@/hooks/appContext';
 import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -27,14 +28,17 @@ interface PendingCardProps {
 
 export function PendingCard({ item, isSwiped, onCancelRequest }: PendingCardProps): ReactNode {
   const styles = useStyles();
-  const { t, icons, formatTime } = useLocale();
+  const { t, icons, formatTime, formatMonthDay } = useLocale();
   const { checkRecallable } = useActions();
   const captureTimeText = useCaptureTimeText('pending', item.createdAt);
+  const opensToday = useAppState((state) => isSameDay(item.dueAt, state.today));
   const isItemDue = isDue(item);
+  const time = formatTime(item.dueAt);
   // The spoken text names the due time, because a countdown would be announced every second.
-  const statusText = isItemDue
-    ? t('pending.recallNow')
-    : t('pending.opensAt', { time: formatTime(item.dueAt) });
+  const dueTimeText = opensToday
+    ? t('pending.opensAt', { time })
+    : t('pending.opensOn', { day: formatMonthDay(Date.parse(item.dueAt)), time });
+  const statusText = isItemDue ? t('pending.recallNow') : dueTimeText;
 
   async function openRecall(): Promise<void> {
     if (await checkRecallable(item.id)) router.push(getItemHref('recall', item.id));

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Stack, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -27,10 +28,22 @@ export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
   ];
   useAnnouncement(`${t('reveal.itWas')} ${label}`);
 
-  function finishReveal(): void {
+  const finishReveal = useCallback(() => {
     showForgottenBanner(item);
     goToCapture();
-  }
+  }, [item, showForgottenBanner]);
+
+  // Every way out ends on Capture's confirmation: Android's Back is Done, and iOS has no swipe.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        finishReveal();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [finishReveal]),
+  );
 
   function captureAgain(): void {
     void captureItem(item.iconKey, { hint: item.hint });
@@ -46,6 +59,7 @@ export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
 
   return (
     <NightScreen footer={footer} onClose={finishReveal}>
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <PulsingGlyph
         iconKey={item.iconKey}
         heightFraction={notes.length > 0 && isShortWindow ? 0.14 : 0.26}

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/components/theme';
 import type { PostponedItem } from '@/domain/item';
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useActions } from '@/hooks/appContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLocale } from '@/hooks/useLocale';
@@ -20,7 +20,7 @@ export function RecallPrompt({ item }: { item: PostponedItem }): ReactNode {
   const { t, formatDuration } = useLocale();
   const { forgetItem } = useActions();
   const createdTime = Date.parse(item.createdAt);
-  const now = useCurrentTime(MINUTE_MS, createdTime);
+  const now = useCurrentTime(item.isDemo ? SECOND_MS : MINUTE_MS, createdTime);
   const footer = (
     <>
       <Button

@@ -7,7 +7,7 @@ import { selectOpenCount } from '../selectors';
 
 const REPEAT_TAP_MS = 700;
 
-export interface CaptureOptions {
+interface CaptureOptions {
   /** Defaults to the setting. Demo mode overrides it. */
   delayMin?: number;
   hint?: string;
@@ -15,7 +15,7 @@ export interface CaptureOptions {
   showsBanner?: boolean;
 }
 
-export type CaptureResult = 'captured' | 'repeatIgnored' | 'limitReached';
+type CaptureResult = 'captured' | 'repeatIgnored' | 'limitReached';
 
 export interface CaptureActions {
   /** Once loaded, updates the store synchronously. Resolves when stored and scheduled. */

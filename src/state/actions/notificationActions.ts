@@ -6,6 +6,7 @@ import type { NotificationResponse } from '@/services/types';
 import type { ActionContext } from '../actionContext';
 import { selectItem } from '../selectors';
 
+import type { ArchiveActions } from './archiveActions';
 import type { RecallActions } from './recallActions';
 
 const TEST_NOTIFICATION_DELAY_MS = 5 * SECOND_MS;
@@ -22,6 +23,7 @@ export interface NotificationActions {
 export function createNotificationActions(
   context: ActionContext,
   { checkRecallable }: RecallActions,
+  { loadItem }: ArchiveActions,
   loadState: () => Promise<void>,
 ): NotificationActions {
   const { getState, setState, services, getLocale, showToast } = context;
@@ -38,7 +40,10 @@ export function createNotificationActions(
     async handleNotificationResponse({ notificationId, itemId, action }) {
       if (!getState().isLoaded) await loadState();
       if (itemId === null) return { screen: 'reminderCheck' };
-      if (notificationId === getNotificationId('alarm', itemId)) return { screen: 'task', itemId };
+      if (notificationId === getNotificationId('alarm', itemId)) {
+        await loadItem(itemId);
+        if (selectItem(getState(), itemId) !== undefined) return { screen: 'task', itemId };
+      }
 
       // A delivered notification opens its item even if the clock has since moved back.
       context.updateItem(itemId, markDue);
