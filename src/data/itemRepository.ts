@@ -1,4 +1,4 @@
-import { isOpen, isResolved, type PostponedItem, type ResolvedItem } from '@/domain/item';
+import { isOpen, type PostponedItem, type ResolvedItem } from '@/domain/item';
 
 import { hasActiveAlarm, isValueFull, type Partition, partitionItems } from './archivePolicy';
 import type { ArchiveRepository } from './archiveRepository';

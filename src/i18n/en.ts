@@ -25,7 +25,7 @@ export const en = {
   'time.today': 'Today',
   'time.tomorrow': 'Tomorrow',
   'time.yesterday': 'Yesterday',
-  'time.withAlarm': '{when} · alarm {alarm}',
+  'time.withAlarm': '{when} · alarm\u00a0{alarm}',
 
   'tab.capture': 'Capture',
   'tab.dashboard': 'Dashboard',
@@ -269,7 +269,7 @@ export const en = {
   'calendar.unavailable': 'Your calendars could not be listed.',
 
   'permission.notifications': 'Notifications',
-  'permission.channel': 'Reminder category',
+  'permission.channel': 'Alert category',
   'permission.exactAlarms': 'On-time alarms',
   'permission.calendar': 'Calendar',
   'permission.granted': 'Allowed',
@@ -280,7 +280,7 @@ export const en = {
   'check.title': 'Check reminders',
   'check.ready': 'Reminders are set up',
   'check.readyBody': 'Send a test to hear how one arrives.',
-  'check.notReady': 'Reminders need your help',
+  'check.notReady': 'Reminders need help',
   'check.notReadyBody': 'Tap each row below that is not allowed.',
   'check.scheduleFailedBody':
     'The phone refused a reminder. Your task is kept, and Itta keeps trying.',
@@ -302,9 +302,9 @@ export const en = {
   'backup.note': 'Move to a new phone',
   'backup.intro': 'Your tasks live only on this phone. A backup file carries them to the next one.',
   'backup.export': 'Export a backup',
-  'backup.exportNote': 'Anyone who has the file can read your tasks',
+  'backup.exportNote': 'Keep the file private',
   'backup.import': 'Import a backup',
-  'backup.importNote': 'Adds to this phone and deletes nothing',
+  'backup.importNote': 'Adds tasks and deletes none',
   'backup.exporting': 'Preparing the backup…',
   'backup.reading': 'Reading the backup…',
   'backup.importing': 'Adding your tasks…',
@@ -363,7 +363,7 @@ export const en = {
   'storage.freshStartConfirm': 'Erase and start fresh',
   'storage.damaged': 'Some saved data was damaged. Everything else is here.',
 
-  'error.message': 'Something went wrong on this screen. Your tasks are safe.',
+  'error.message': 'Something went wrong. Your tasks are safe.',
   'error.retry': 'Try again',
   'notFound.message': 'There is nothing at this link.',
 

@@ -22,7 +22,7 @@ interface KnownRequest {
 
 /** The only code that schedules or cancels. It makes the system's requests match the plan. */
 export interface NotificationReconciler {
-  configure: () => Promise<void>;
+  configureNotifier: () => Promise<void>;
   /** Calls the notifier only for what changed. A failed call is retried by the next run. */
   reconcile: () => Promise<void>;
   /** Makes the next run find orphans and reschedule everything, as a force-stop requires. */
@@ -42,7 +42,7 @@ export function createNotificationReconciler(
   /** Requests that may belong to unreadable items. They keep their slots and are not cancelled. */
   let protectedCount = 0;
 
-  async function configure(): Promise<void> {
+  async function configureNotifier(): Promise<void> {
     const locale = selectLocale(getState());
     if (locale.language === configuredLanguage) return;
     await notifier.configure(getNotificationLabels(locale));
@@ -102,7 +102,7 @@ export function createNotificationReconciler(
   }
 
   async function applyPlan(): Promise<boolean> {
-    await configure();
+    await configureNotifier();
     if (isStale) await reloadRequests();
     const now = getTime();
     const { upcoming, elapsedIds } = planNotifications(getState(), now);
@@ -146,7 +146,7 @@ export function createNotificationReconciler(
   }
 
   return {
-    configure,
+    configureNotifier,
     reconcile: () => enqueue(runReconciliation),
     invalidate() {
       isStale = true;

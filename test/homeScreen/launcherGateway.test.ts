@@ -2,7 +2,7 @@ import { isAndroid } from '@/services/device/__tests__/nativeModules';
 
 import { startNativeLauncher } from './nativeLauncher';
 
-function listen(launcher) {
+function subscribeListener(launcher) {
   const links = [];
   return { links, unsubscribe: launcher.addCaptureListener((link) => links.push(link)) };
 }
@@ -14,19 +14,19 @@ describe.each([
   test('that started the app reaches the first listener', () => {
     const { launcher } = startNativeLauncher(launchOptions);
 
-    expect(listen(launcher).links).toEqual([{ iconKey: 'medicine' }]);
+    expect(subscribeListener(launcher).links).toEqual([{ iconKey: 'medicine' }]);
   });
 
   test('that started the app is not replayed to a later listener', () => {
     const { launcher } = startNativeLauncher(launchOptions);
-    listen(launcher).unsubscribe();
+    subscribeListener(launcher).unsubscribe();
 
-    expect(listen(launcher).links).toEqual([]);
+    expect(subscribeListener(launcher).links).toEqual([]);
   });
 
   test('is delivered again when it is used again', () => {
     const native = startNativeLauncher(launchOptions);
-    const { links } = listen(native.launcher);
+    const { links } = subscribeListener(native.launcher);
 
     native[openMethod]('itta://capture/medicine');
 
@@ -35,16 +35,16 @@ describe.each([
 
   test('waits while there is no listener', () => {
     const native = startNativeLauncher();
-    listen(native.launcher).unsubscribe();
+    subscribeListener(native.launcher).unsubscribe();
 
     native[openMethod]('itta://capture/call');
 
-    expect(listen(native.launcher).links).toEqual([{ iconKey: 'call' }]);
+    expect(subscribeListener(native.launcher).links).toEqual([{ iconKey: 'call' }]);
   });
 
   test('is delivered once while an old and a new activity both listen', () => {
     const native = startNativeLauncher();
-    const listeners = [listen(native.launcher), listen(native.launcher)];
+    const listeners = [subscribeListener(native.launcher), subscribeListener(native.launcher)];
 
     native[openMethod]('itta://capture/call');
 
@@ -55,7 +55,7 @@ describe.each([
 test('ignores a link to another screen', () => {
   const { launcher } = startNativeLauncher({ url: 'itta://history' });
 
-  expect(listen(launcher).links).toEqual([]);
+  expect(subscribeListener(launcher).links).toEqual([]);
 });
 
 test("registers a shortcut under its URL, with the platform's icon", async () => {

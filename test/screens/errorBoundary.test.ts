@@ -23,7 +23,7 @@ async function renderErrorScreen() {
 test('a render error shows a message without the text of the exception', async () => {
   await renderErrorScreen();
 
-  expectText('Something went wrong on this screen. Your tasks are safe.');
+  expectText('Something went wrong. Your tasks are safe.');
   expectNoText(/statistics is undefined/);
 });
 

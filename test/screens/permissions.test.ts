@@ -43,7 +43,7 @@ describe('Settings', () => {
   test.each([
     ['Open system settings', {}],
     [/^Notifications, Not allowed/, { notifier: { permission: 'denied' } }],
-    [/^Reminder category, Not allowed/, { notifier: { isChannelBlocked: true } }],
+    [/^Alert category, Not allowed/, { notifier: { isChannelBlocked: true } }],
     [/^Calendar, Not allowed/, { calendar: { permission: 'denied' } }],
   ] as const)('the row %s opens system settings', async (rowName, setup) => {
     const app = await renderSettings(setup);
@@ -75,7 +75,7 @@ describe('Check reminders', () => {
 
   test('asks for help until the missing permission is granted', async () => {
     await renderReminderCheck({ notifier: { exactAlarms: 'denied' } });
-    expectText('Reminders need your help');
+    expectText('Reminders need help');
 
     await pressControl(/^On-time alarms, Not allowed/);
 

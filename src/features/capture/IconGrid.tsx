@@ -29,6 +29,8 @@ export function IconGrid({ warning, ...tileHandlers }: IconGridProps): ReactNode
 
   return (
     <ScrollView
+      // Hidden until measured, so that the tiles do not visibly resize.
+      style={viewportHeight === 0 && styles.hidden}
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
@@ -49,5 +51,6 @@ export function IconGrid({ warning, ...tileHandlers }: IconGridProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   content: { paddingVertical: VERTICAL_PADDING },
 });

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { GlyphTile } from '@/components/GlyphTile';
 import { Notice } from '@/components/Notice';
 import { PictureHeading } from '@/components/PictureHeading';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
-import { SPACING, useAppTheme } from '@/components/theme';
+import { useAppTheme } from '@/components/theme';
 import { TopBar } from '@/components/TopBar';
 import {
   type DetailValues,
@@ -78,15 +79,14 @@ export function DetailForm({
     />
   );
   const footer = (
-    <View style={styles.footer}>
+    <ButtonRow>
       {!isLargeText && alreadyDoneButton}
       <Button
         label={t('common.save')}
         isDisabled={errors.length > 0}
         onPress={() => submitValues(values)}
-        style={styles.saveButton}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -130,8 +130,3 @@ export function DetailForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: SPACING.md },
-  saveButton: { flex: 1 },
-});

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { GlyphTile } from '@/components/GlyphTile';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { SPACING } from '@/components/theme';
+import { SPACING, useAppTheme } from '@/components/theme';
 import { TopBar } from '@/components/TopBar';
 import { getWaitMs, type ResolvedItem } from '@/domain/item';
 import { useLocale } from '@/hooks/useLocale';
@@ -27,6 +28,7 @@ const MAX_TITLE_LENGTH = 40;
 
 export function TaskScreen(): ReactNode {
   const { t, icons, formatDuration } = useLocale();
+  const { isShortWindow } = useAppTheme();
   const { item: storedItem, isLoading } = useResolvedItem(
     useLocalSearchParams<{ id: string }>().id,
   );
@@ -41,7 +43,7 @@ export function TaskScreen(): ReactNode {
   const detail = item.detail ?? label;
   const isLongDetail = detail.length > MAX_TITLE_LENGTH;
   const footer = (
-    <>
+    <ButtonRow>
       {isRecalled && (
         <Button label={t('task.edit')} onPress={() => router.push(getItemHref('edit', item.id))} />
       )}
@@ -53,14 +55,14 @@ export function TaskScreen(): ReactNode {
           setIsSheetVisible(true);
         }}
       />
-    </>
+    </ButtonRow>
   );
 
   return (
     <Screen header={<TopBar title={t('task.title')} />} footer={footer}>
       <StorageNotice />
       <View style={styles.heading}>
-        <GlyphTile iconKey={item.iconKey} size={96} />
+        <GlyphTile iconKey={item.iconKey} size={isShortWindow ? 72 : 120} />
         <Text variant="title" role="heading" isCentered>
           {isLongDetail ? label : detail}
         </Text>

@@ -15,9 +15,9 @@ import { useActions } from '@/hooks/appContext';
 import { useLocale } from '@/hooks/useLocale';
 
 const STEPS = [
-  { key: 'tap', color: 'pink', picture: <Glyph iconKey="medicine" size={44} /> },
-  { key: 'wait', color: 'yellow', picture: <Illustration name="hourglass" size={44} /> },
-  { key: 'recall', color: 'green', picture: <Glyph iconKey="other" size={44} /> },
+  { key: 'tap', color: 'pink', picture: <Glyph iconKey="medicine" size={40} /> },
+  { key: 'wait', color: 'yellow', picture: <Illustration name="hourglass" size={40} /> },
+  { key: 'recall', color: 'green', picture: <Glyph iconKey="other" size={40} /> },
 ] as const;
 
 export function IntroScreen(): ReactNode {
@@ -54,12 +54,13 @@ export function IntroScreen(): ReactNode {
           <PictureHeading
             key={key}
             picture={
-              <PictureFrame size={isShortWindow ? 56 : 64} color={color}>
+              <PictureFrame size={isShortWindow ? 50 : 64} color={color}>
                 {picture}
               </PictureFrame>
             }
             title={t(`intro.${key}`)}
             body={t(`intro.${key}Body`)}
+            titleVariant={isShortWindow ? 'bodyBold' : 'heading'}
             bodyVariant={isShortWindow ? 'caption' : 'body'}
           />
         ))}
@@ -81,7 +82,9 @@ export function IntroScreen(): ReactNode {
 
 const useStyles = createStyleHook(({ isShortWindow }) => ({
   content: {
-    gap: isShortWindow ? SPACING.md : 20,
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: isShortWindow ? SPACING.sm : 20,
     paddingHorizontal: SPACING.sm,
     paddingTop: isShortWindow ? SPACING.xs : SPACING.lg,
   },

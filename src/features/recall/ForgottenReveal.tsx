@@ -62,7 +62,7 @@ export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
       <Stack.Screen options={{ gestureEnabled: false }} />
       <PulsingGlyph
         iconKey={item.iconKey}
-        heightFraction={notes.length > 0 && isShortWindow ? 0.14 : 0.26}
+        heightFraction={notes.length > 0 && isShortWindow ? 0.12 : 0.26}
       />
       <View accessible style={styles.answer}>
         <Text variant="subheading" color="onNightSecondary" isCentered>

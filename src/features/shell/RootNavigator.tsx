@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -17,17 +17,23 @@ export function RootNavigator(): ReactNode {
   useNotificationNavigation();
   useLinkCapture();
   useAppShortcuts();
+  // The navigators paint this behind a transition, where the default would flash white.
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',
-          contentStyle: { backgroundColor: colors.background },
         }}
       />
       <Toast />
-    </>
+    </ThemeProvider>
   );
 }

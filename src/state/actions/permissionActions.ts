@@ -25,7 +25,7 @@ export function createPermissionActions(
 
   async function refreshNotificationAccess(): Promise<void> {
     await tryOperation('notifier.getAccess', async () => {
-      await reconciler.configure();
+      await reconciler.configureNotifier();
       setState({ notificationAccess: await notifier.getAccess(getState().settings.vibrate) });
     });
   }
@@ -33,7 +33,7 @@ export function createPermissionActions(
   async function requestNotificationAccess(request: () => Promise<void>): Promise<void> {
     await openSystemUi(async () => {
       // Android shows no prompt until a channel exists.
-      await reconciler.configure();
+      await reconciler.configureNotifier();
       await request();
     });
     await refreshNotificationAccess();

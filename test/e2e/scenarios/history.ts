@@ -28,7 +28,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
     name: 'dashboard',
     setup: (locale) => ({
       path: '/dashboard',
-      items: [...buildScoredHistory(locale), buildItem()],
+      items: [...buildScoredHistory(locale), buildItem({ status: 'forgotten' }), buildItem()],
       settings: { delayOfferDismissedAt: '2027-01-07T09:00:00.000Z' },
     }),
     expectedMessage: 'dashboard.byWait',
