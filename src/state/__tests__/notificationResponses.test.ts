@@ -133,7 +133,7 @@ test.each([
   ['alarm.a', 'a', { screen: 'task', itemId: 'a' }],
   ['test', null, { screen: 'reminderCheck' }],
 ])('the notification %s opens its own screen', async (notificationId, itemId, destination) => {
-  const { actions } = await launchWithData();
+  const { actions } = await launchWithData({ items: [buildItem({ id: 'a', status: 'recalled' })] });
 
   expect(
     await actions.handleNotificationResponse({ notificationId, itemId, action: 'open' }),
