@@ -58,7 +58,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: MIN_TARGET_SIZE / 2,
   },

@@ -1,10 +1,11 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACING } from './theme';
+import { createStyleHook, SPACING } from './theme';
 
-/** Buttons side by side, which wrap where their labels do not fit. */
+/** Buttons of equal width. In large text they follow their labels and may wrap. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
@@ -12,7 +13,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ isLargeText }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  cell: { flexGrow: 1, minWidth: '44%' },
-});
+  cell: isLargeText ? { flexGrow: 1, maxWidth: '100%' } : { flex: 1 },
+}));

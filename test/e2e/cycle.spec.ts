@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { NOW } from '../support/buildItem';
+
 import { expect, test } from './support/fixtures';
 import { getButton, openPreview } from './support/preview';
 
@@ -21,6 +23,8 @@ async function runDemoCycle(page: Page) {
 test('a fresh install takes a demo task into the calendar with its alarm', async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'Try it in 5 seconds').click();
+  // On the real clock, the form's default time could pass during the test.
+  await page.evaluate((now) => window.previewServices.clock.advanceTime(now - Date.now()), NOW);
 
   await runDemoCycle(page);
 
