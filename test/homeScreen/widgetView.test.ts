@@ -1,5 +1,6 @@
 import appConfig from '../../app.json';
 import { buildItem } from '../support/buildItem';
+import { getContrastRatio } from '../support/getContrastRatio';
 import { createServices, installFakeTimers } from '../support/storeHarness';
 
 import { listNodes, listTargets, startWidgetProcess } from './nativeWidget';
@@ -18,15 +19,6 @@ async function drawWidget(size = MIN_SIZE, services = createServices()) {
   return widget.drawings[0];
 }
 
-/** WCAG relative luminance. */
-function getLuminance(hexColor) {
-  const [red, green, blue] = hexColor
-    .match(/\w\w/g)
-    .map((hex) => parseInt(hex, 16) / 255)
-    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
 function listContrastRatios({ props, children }, parentBackgrounds = []) {
   const { backgroundColor, backgroundGradient, color } = props;
   const ownBackgrounds = [backgroundColor, backgroundGradient?.from, backgroundGradient?.to].filter(
@@ -35,10 +27,7 @@ function listContrastRatios({ props, children }, parentBackgrounds = []) {
   const backgrounds = ownBackgrounds.length > 0 ? ownBackgrounds : parentBackgrounds;
   if (color === undefined)
     return children.flatMap((child) => listContrastRatios(child, backgrounds));
-  return backgrounds.map((background) => {
-    const ratio = (getLuminance(color) + 0.05) / (getLuminance(background) + 0.05);
-    return Math.max(ratio, 1 / ratio);
-  });
+  return backgrounds.map((background) => getContrastRatio(color, background));
 }
 
 test('four icons capture and the rest opens the app, each with a spoken label', async () => {

@@ -1,5 +1,6 @@
 import { TILE_COLORS } from '@/domain/icons';
 
+import { getContrastRatio } from '../../../../test/support/getContrastRatio';
 import { BRAND_COLORS, NIGHT_COLORS } from '../colors';
 import { createTheme } from '../theme';
 import { TONE_COLORS } from '../tones';
@@ -49,21 +50,6 @@ const COLOR_PAIRS = [
   // The toast.
   ...listPairs('background', ['text']),
 ];
-
-/** Returns the WCAG 2 relative luminance of an opaque colour. */
-function getLuminance(color: string) {
-  if (!/^#[\dA-F]{6}$/i.test(color)) throw new Error(`color must be #RRGGBB, received ${color}`);
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((index) => {
-    const channel = parseInt(color.slice(index, index + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(firstColor: string, secondColor: string) {
-  const luminances = [getLuminance(firstColor), getLuminance(secondColor)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 test.each([
   ['#000000', 21],
