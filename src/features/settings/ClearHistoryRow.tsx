@@ -12,12 +12,14 @@ export function ClearHistoryRow(): ReactNode {
   const { t } = useLocale();
   const { getTime } = useServices();
   const { clearHistory } = useActions();
-  const items = useAppState((state) => state.items);
+  const latestAlarmTime = useAppState(({ items }) =>
+    items.reduce((latest, item) => Math.max(latest, getLocalAlarmTime(item) ?? 0), 0),
+  );
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [hasUpcomingAlarm, setHasUpcomingAlarm] = useState(false);
 
   function openSheet(): void {
-    setHasUpcomingAlarm(items.some((item) => (getLocalAlarmTime(item) ?? 0) > getTime()));
+    setHasUpcomingAlarm(latestAlarmTime > getTime());
     setIsSheetVisible(true);
   }
 
