@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -26,6 +27,9 @@ const DATE_FORMATS = {
   },
 };
 
+/** Each has two messages: `<prefix>At` takes a time, and `<prefix>On` a date too. */
+type TimeMessagePrefix = 'pending.set' | 'pending.opens' | 'pending.notDue' | 'reveal.set';
+
 export interface TimeFormat {
   /** The two largest units, rounded down: "5 s", "1 h 2 min", "3 d 4 h". */
   formatDuration: (durationMs: number) => string;
@@ -39,6 +43,12 @@ export interface TimeFormat {
   /** "Today", "Tomorrow", "Yesterday" or the date. */
   formatDay: (time: number | string, now: number) => string;
   formatDayAndTime: (time: number | string, now: number) => string;
+  /** "Set at 8:39 AM", with the date too unless `timestamp` is on the day of `referenceTime`. */
+  formatTimeMessage: (
+    prefix: TimeMessagePrefix,
+    timestamp: string,
+    referenceTime: number | string,
+  ) => string;
 }
 
 export function createTimeFormat(t: Translate, language: Language, is24Hour: boolean): TimeFormat {
@@ -60,6 +70,10 @@ export function createTimeFormat(t: Translate, language: Language, is24Hour: boo
 
   function formatTime(time: number | string): string {
     return format(time, is24Hour ? 'HH:mm' : patterns.time, { locale });
+  }
+
+  function formatMonthDay(time: number): string {
+    return format(time, patterns.monthDay, { locale });
   }
 
   function formatDate(time: number | string, now: number): string {
@@ -84,10 +98,16 @@ export function createTimeFormat(t: Translate, language: Language, is24Hour: boo
       minutes === 0 ? t('alarm.atTime') : t('alarm.before', { minutes }),
     formatTime,
     formatWeekday: (time) => format(time, 'EEE', { locale }),
-    formatMonthDay: (time) => format(time, patterns.monthDay, { locale }),
+    formatMonthDay,
     formatDate,
     formatDay,
     formatDayAndTime: (time, now) => `${formatDay(time, now)} ${formatTime(time)}`,
+    formatTimeMessage(prefix, timestamp, referenceTime) {
+      const time = formatTime(timestamp);
+      return isSameDay(timestamp, referenceTime)
+        ? t(`${prefix}At`, { time })
+        : t(`${prefix}On`, { day: formatMonthDay(Date.parse(timestamp)), time });
+    },
   };
 }
 

@@ -24,6 +24,7 @@ export interface ActionContext extends Pick<StoreApi<AppState>, 'getState' | 'se
   /** Stores the state, then reconciles notifications. Failures are reported through the state. */
   commitChanges: () => Promise<void>;
   dismissNotifications: (itemId: string) => Promise<void>;
+  commitAndDismissNotifications: (itemId: string) => Promise<void>;
   /** Resolves to whether `task` succeeded, and logs its error otherwise. */
   tryOperation: (operation: string, task: () => Promise<unknown>) => Promise<boolean>;
 }
@@ -46,6 +47,18 @@ export function createActionContext(
     }
   };
 
+  async function commitChanges(): Promise<void> {
+    // Storage and the reconciler have separate queues, so a slow notifier never delays a write.
+    await persistence.saveState();
+    await reconciler.reconcile();
+    // Writes only if the reconciler changed a `notificationId`.
+    await persistence.saveState();
+  }
+
+  async function dismissNotifications(itemId: string): Promise<void> {
+    await tryOperation('notifier.dismiss', () => services.notifier.dismiss(itemId));
+  }
+
   return {
     getState,
     setState,
@@ -53,6 +66,8 @@ export function createActionContext(
     persistence,
     reconciler,
     tryOperation,
+    commitChanges,
+    dismissNotifications,
     getLocale: () => selectLocale(getState()),
     showToast: (text) => setState({ toast: { text } }),
 
@@ -72,16 +87,8 @@ export function createActionContext(
       return true;
     },
 
-    async commitChanges() {
-      // Storage and the reconciler have separate queues, so a slow notifier never delays a write.
-      await persistence.saveState();
-      await reconciler.reconcile();
-      // Writes only if the reconciler changed a `notificationId`.
-      await persistence.saveState();
-    },
-
-    async dismissNotifications(itemId) {
-      await tryOperation('notifier.dismiss', () => services.notifier.dismiss(itemId));
+    async commitAndDismissNotifications(itemId) {
+      await Promise.all([commitChanges(), dismissNotifications(itemId)]);
     },
   };
 }

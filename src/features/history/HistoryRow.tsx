@@ -11,7 +11,6 @@ import { createStyleHook, INPUT_DELAY_MS, RADIUS, SPACING, useAppTheme } from '@
 import { Touchable } from '@/components/Touchable';
 import type { ResolvedItem } from '@/domain/item';
 import { useActions, useAppState } from '@/hooks/appContext';
-import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
 import { useLocale } from '@/hooks/useLocale';
 
 import { getItemHref } from '../shell/navigation';
@@ -24,12 +23,12 @@ const MAX_INLINE_TITLE_LENGTH = 48;
 export const HistoryRow = memo(function HistoryRow({ item }: { item: ResolvedItem }): ReactNode {
   const styles = useStyles();
   const { isLargeText } = useAppTheme();
-  const { t, icons, formatDayAndTime } = useLocale();
+  const { t, icons, formatDayAndTime, formatTimeMessage } = useLocale();
   const { retryCalendarSync } = useActions();
   const today = useAppState((state) => state.today);
   const [isRetrying, setIsRetrying] = useState(false);
   const { badge, canRetry } = useItemStatus(item);
-  const captureTimeText = useCaptureTimeText('pending', item.createdAt, item.resolvedAt);
+  const captureTimeText = formatTimeMessage('pending.set', item.createdAt, item.resolvedAt);
   const { label } = icons[item.iconKey];
   const title = item.detail ?? label;
   const timeText =

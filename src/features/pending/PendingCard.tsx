@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +11,6 @@ import { createStyleHook, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/components/
 import { Touchable } from '@/components/Touchable';
 import { isDue, type PostponedItem } from '@/domain/item';
 import { useActions, useAppState } from '@/hooks/appContext';
-import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
 import { useLocale } from '@/hooks/useLocale';
 
 import { getItemHref } from '../shell/navigation';
@@ -28,16 +26,13 @@ interface PendingCardProps {
 
 export function PendingCard({ item, isSwiped, onCancelRequest }: PendingCardProps): ReactNode {
   const styles = useStyles();
-  const { t, icons, formatTime, formatMonthDay } = useLocale();
+  const { t, icons, formatTimeMessage } = useLocale();
   const { checkRecallable } = useActions();
-  const captureTimeText = useCaptureTimeText('pending', item.createdAt);
-  const opensToday = useAppState((state) => isSameDay(item.dueAt, state.today));
+  const today = useAppState((state) => state.today);
+  const captureTimeText = formatTimeMessage('pending.set', item.createdAt, today);
   const isItemDue = isDue(item);
-  const time = formatTime(item.dueAt);
   // The spoken text names the due time, because a countdown would be announced every second.
-  const dueTimeText = opensToday
-    ? t('pending.opensAt', { time })
-    : t('pending.opensOn', { day: formatMonthDay(Date.parse(item.dueAt)), time });
+  const dueTimeText = formatTimeMessage('pending.opens', item.dueAt, today);
   const statusText = isItemDue ? t('pending.recallNow') : dueTimeText;
 
   async function openRecall(): Promise<void> {

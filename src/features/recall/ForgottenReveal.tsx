@@ -6,9 +6,8 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { NIGHT_COLORS, RADIUS, SPACING, useAppTheme } from '@/components/theme';
 import type { PostponedItem } from '@/domain/item';
-import { useActions } from '@/hooks/appContext';
+import { useActions, useAppState } from '@/hooks/appContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCaptureTimeText } from '@/hooks/useCaptureTimeText';
 import { useLocale } from '@/hooks/useLocale';
 
 import { goToCapture } from '../shell/navigation';
@@ -17,10 +16,11 @@ import { NightScreen } from './NightScreen';
 import { PulsingGlyph } from './PulsingGlyph';
 
 export function ForgottenReveal({ item }: { item: PostponedItem }): ReactNode {
-  const { t, icons } = useLocale();
+  const { t, icons, formatTimeMessage } = useLocale();
   const { isShortWindow } = useAppTheme();
   const { captureItem, showForgottenBanner } = useActions();
-  const captureTimeText = useCaptureTimeText('reveal', item.createdAt);
+  const today = useAppState((state) => state.today);
+  const captureTimeText = formatTimeMessage('reveal.set', item.createdAt, today);
   const { label } = icons[item.iconKey];
   const notes = [
     ...(item.iconKey === 'medicine' ? [t('reveal.medicine')] : []),

@@ -34,7 +34,7 @@ export function createCaptureActions(
 
   async function cancelItem(itemId: string): Promise<void> {
     if (!context.updateItem(itemId, (item) => markCancelled(item, services.getTime()))) return;
-    await Promise.all([context.commitChanges(), context.dismissNotifications(itemId)]);
+    await context.commitAndDismissNotifications(itemId);
   }
 
   return {

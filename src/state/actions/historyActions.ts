@@ -81,7 +81,7 @@ export function createHistoryActions(
         }),
       );
       if (!isDeleted) showToast(getLocale().t('common.failed'));
-      await Promise.all([context.commitChanges(), context.dismissNotifications(itemId)]);
+      await context.commitAndDismissNotifications(itemId);
       return isDeleted;
     },
 

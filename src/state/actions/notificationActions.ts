@@ -51,7 +51,7 @@ export function createNotificationActions(
       if (action === 'open') return { screen: 'recall', itemId };
 
       snoozeItem(itemId);
-      await Promise.all([context.commitChanges(), context.dismissNotifications(itemId)]);
+      await context.commitAndDismissNotifications(itemId);
       return { screen: 'capture' };
     },
 

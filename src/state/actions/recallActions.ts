@@ -1,5 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
-
 import { type DetailValues, toRecallDetails, validateDetails } from '@/domain/detailForm';
 import { isDue, isResolved, type PostponedItem } from '@/domain/item';
 import { applyElapsedTime, markForgotten, markRecalled } from '@/domain/itemTransitions';
@@ -29,14 +27,11 @@ export function createRecallActions(
   const { getState, setState, services } = context;
 
   function getRefusalText(item: PostponedItem | undefined): string {
-    const { t, formatTime, formatMonthDay } = context.getLocale();
+    const { t, formatTimeMessage } = context.getLocale();
     if (item === undefined && context.persistence.storage.isReadOnly()) return t('item.unreadable');
     if (item === undefined || item.status === 'cancelled') return t('item.cancelled');
     if (isResolved(item)) return t('item.answered');
-    const time = formatTime(item.dueAt);
-    return isSameDay(item.dueAt, services.getTime())
-      ? t('pending.notDue', { time })
-      : t('pending.notDueUntilDay', { day: formatMonthDay(Date.parse(item.dueAt)), time });
+    return formatTimeMessage('pending.notDue', item.dueAt, services.getTime());
   }
 
   return {
@@ -51,7 +46,7 @@ export function createRecallActions(
 
     async forgetItem(itemId) {
       if (!context.updateItem(itemId, (item) => markForgotten(item, services.getTime()))) return;
-      await Promise.all([context.commitChanges(), context.dismissNotifications(itemId)]);
+      await context.commitAndDismissNotifications(itemId);
     },
 
     showForgottenBanner: (item) => setState({ banner: { kind: 'forgotten', item } }),
